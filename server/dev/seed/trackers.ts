@@ -1,0 +1,4 @@
+import type { Executor } from "../../src/db/database.ts";
+import type { DemoShop } from "./shop.ts";
+
+export async function seedTrackers(_tx: Executor, _shop: DemoShop): Promise<void> {}

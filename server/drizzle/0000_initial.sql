@@ -1,0 +1,255 @@
+CREATE TABLE "assets" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"category" text DEFAULT '' NOT NULL,
+	"tag_code" text NOT NULL,
+	"normalized_tag_code" text NOT NULL,
+	"code_format" text DEFAULT 'qr' NOT NULL,
+	"serial" text,
+	"notes" text,
+	"photo_id" uuid,
+	"status" text DEFAULT 'available' NOT NULL,
+	"status_changed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"holder_id" uuid,
+	"job_number" text,
+	"due_at" timestamp (3) with time zone,
+	"custody_id" uuid,
+	"custody_at" timestamp (3) with time zone,
+	"last_lat" double precision,
+	"last_lng" double precision,
+	"last_loc_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"sync_xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "assets_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "assets_tag_key" UNIQUE("org_id","normalized_tag_code"),
+	CONSTRAINT "assets_holder_required_check" CHECK ("assets"."status" <> 'checked_out' or "assets"."holder_id" is not null),
+	CONSTRAINT "assets_holder_absent_check" CHECK ("assets"."status" not in ('available', 'retired') or "assets"."holder_id" is null)
+);
+--> statement-breakpoint
+CREATE TABLE "conflicts" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"resolved_by_id" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "conflicts_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "conflicts_transaction_key" UNIQUE("transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "damage_reports" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "damage_reports_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "damage_reports_transaction_key" UNIQUE("transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "email_outbox" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"deduplication_key" text NOT NULL,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"text_body" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "email_outbox_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "email_outbox_deduplication_key" UNIQUE("org_id","deduplication_key")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "invites_code_key" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "kiosks" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "kiosks_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"auth_user_id" uuid,
+	"display_name" text NOT NULL,
+	"role" text NOT NULL,
+	"kiosk_pin_hash" text,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sync_xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "members_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "members_user_key" UNIQUE("auth_user_id"),
+	CONSTRAINT "members_pin_key" UNIQUE("org_id","kiosk_pin_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"is_digest_enabled" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "users_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "users_email_key" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"plan" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"billing_customer_id" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"image" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "photos_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"reminder_sent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sync_xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	CONSTRAINT "reservations_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "reservations_range_check" CHECK ("reservations"."end_at" > "reservations"."start_at")
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"parent_id" uuid,
+	CONSTRAINT "refresh_tokens_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "refresh_tokens_hash_key" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid,
+	"kiosk_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "sessions_owner_check" CHECK (num_nonnulls("sessions"."member_id", "sessions"."kiosk_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "trackers" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"asset_id" uuid,
+	"last_lat" double precision,
+	"last_lng" double precision,
+	"last_report_at" timestamp (3) with time zone,
+	"battery_pct" integer,
+	CONSTRAINT "trackers_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "trackers_device_key" UNIQUE("org_id","device_id"),
+	CONSTRAINT "trackers_asset_key" UNIQUE("asset_id")
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transactions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"client_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"actor_id" uuid,
+	"from_member_id" uuid,
+	"to_member_id" uuid,
+	"job_number" text,
+	"notes" text,
+	"due_at" timestamp (3) with time zone,
+	"lat" double precision,
+	"lng" double precision,
+	"via_kiosk" boolean DEFAULT false NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"conflict" jsonb,
+	CONSTRAINT "transactions_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "transactions_client_id_key" UNIQUE("org_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_holder_fk" FOREIGN KEY ("org_id","holder_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assets" ADD CONSTRAINT "assets_photo_fk" FOREIGN KEY ("org_id","photo_id") REFERENCES "public"."photos"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_transaction_fk" FOREIGN KEY ("org_id","transaction_id") REFERENCES "public"."transactions"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_resolver_fk" FOREIGN KEY ("org_id","resolved_by_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_transaction_fk" FOREIGN KEY ("org_id","transaction_id") REFERENCES "public"."transactions"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_reporter_fk" FOREIGN KEY ("org_id","reporter_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_fk" FOREIGN KEY ("org_id","auth_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_kiosk_fk" FOREIGN KEY ("org_id","kiosk_id") REFERENCES "public"."kiosks"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_actor_fk" FOREIGN KEY ("org_id","actor_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_from_member_fk" FOREIGN KEY ("org_id","from_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_member_fk" FOREIGN KEY ("org_id","to_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assets_sync_index" ON "assets" USING btree ("org_id","sync_xid");--> statement-breakpoint
+CREATE INDEX "conflicts_status_index" ON "conflicts" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "damage_reports_asset_index" ON "damage_reports" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "members_sync_index" ON "members" USING btree ("org_id","sync_xid");--> statement-breakpoint
+CREATE INDEX "reservations_asset_index" ON "reservations" USING btree ("asset_id","end_at");--> statement-breakpoint
+CREATE INDEX "reservations_sync_index" ON "reservations" USING btree ("org_id","sync_xid");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "transactions_time_index" ON "transactions" USING btree ("org_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_asset_index" ON "transactions" USING btree ("asset_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_actor_index" ON "transactions" USING btree ("actor_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_from_member_index" ON "transactions" USING btree ("from_member_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_to_member_index" ON "transactions" USING btree ("to_member_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_job_index" ON "transactions" USING btree ("org_id",lower("job_number"),"at","sequence");

@@ -1,0 +1,4 @@
+export const accessCases = {
+  "POST /auth/signup": { roles: "public" },
+  "POST /auth/login": { roles: "public" },
+};

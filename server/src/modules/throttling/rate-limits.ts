@@ -1,0 +1,54 @@
+import { getTableName, lt } from "drizzle-orm";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { hashToken } from "../../crypto/random-codes.ts";
+import type { Database } from "../../db/database.ts";
+import { rateLimits } from "../../db/schema/rate-limits.ts";
+import type { Dependencies } from "../../dependencies.ts";
+import { RateLimitError } from "../../http/errors.ts";
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+// The counters are in PostgreSQL, so every server process shares them.
+function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: db.$client,
+    storeType: "pool",
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxAttempts,
+    duration: limit.windowSeconds,
+  });
+}
+
+/** Counts one attempt by `subject`, and throws a `RateLimitError` when that passes the limit. */
+export async function consumeAttempt(
+  db: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  try {
+    await createLimiter(db, limit).consume(hashToken(subject));
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes)
+      throw new RateLimitError(Math.ceil(rejection.msBeforeNext / 1000));
+    throw rejection;
+  }
+}
+
+export async function refundAttempt(
+  db: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(db, limit).reward(hashToken(subject));
+}
+
+export async function pruneRateLimits({ db }: Dependencies, now: Date): Promise<void> {
+  await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+}

@@ -1,0 +1,4 @@
+import { afterAll } from "vitest";
+import { testServer } from "./test-server.ts";
+
+afterAll(() => testServer.stop());
