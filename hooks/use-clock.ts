@@ -1,0 +1,28 @@
+import { atom, useAtomValue } from "jotai";
+import { AppState } from "react-native";
+import { DateFormatter } from "@/libs/dates/date-formatter";
+import { identityAtom } from "@/libs/sync/atoms";
+
+const TICK_INTERVAL_MS = 15_000;
+
+/** The current time, so that overdue and reserved states change on screen as time passes. */
+export const nowAtom = atom(new Date().toISOString());
+
+nowAtom.onMount = (setNow) => {
+  const updateNow = (): void => setNow(new Date().toISOString());
+  updateNow();
+  const timer = setInterval(updateNow, TICK_INTERVAL_MS);
+  const subscription = AppState.addEventListener("change", updateNow);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+};
+
+const dateFormatterAtom = atom(
+  (get) => new DateFormatter(get(identityAtom)?.organisation.timeZone ?? "UTC", get(nowAtom)),
+);
+
+export function useDateFormatter(): DateFormatter {
+  return useAtomValue(dateFormatterAtom);
+}

@@ -1,0 +1,16 @@
+import type { HistoryFilter } from "@/libs/api/types";
+
+/** The first element of every key is the `ChangeTopic` whose push refreshes the query. */
+export const queryKeys = {
+  identity: ["organisation"],
+  assets: ["assets"],
+  members: ["members"],
+  reservations: ["reservations"],
+  conflicts: ["conflicts"],
+  damageReports: (filter: object) => ["damage", filter],
+  history: (filter: HistoryFilter) => ["history", "pages", filter],
+  summary: (range: object) => ["history", "summary", range],
+  invites: ["invites"],
+  kiosks: ["kiosks"],
+  trackers: ["trackers"],
+} as const;

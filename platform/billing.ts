@@ -1,0 +1,3 @@
+export type CreateBillingService = () => object;
+
+export const createHostedBillingService: CreateBillingService = () => ({});

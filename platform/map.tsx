@@ -1,0 +1,3 @@
+export type MapService = object;
+
+export const nativeMapService: MapService = {};

@@ -1,0 +1,3 @@
+export type PrintService = object;
+
+export const nativePrintService: PrintService = {};
