@@ -1,0 +1,68 @@
+import type { ExpoConfig } from "expo/config";
+
+const CAMERA_REASON =
+  "Pegboard uses the camera to scan tags and to photograph equipment and damage.";
+
+const config: ExpoConfig = {
+  name: "Pegboard",
+  slug: "pegboard",
+  version: "1.0.0",
+  scheme: "pegboard",
+  platforms: ["ios", "android"],
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: "app.pegboard",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: "app.pegboard",
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#0062CC",
+    },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    "expo-font",
+    "expo-image",
+    "expo-localization",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-camera",
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: "Pegboard lets you choose photos of equipment and damage.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Pegboard saves where you scan equipment, so that your team can find it.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-mark.png",
+        imageWidth: 104,
+        backgroundColor: "#F2F2F7",
+        dark: { backgroundColor: "#000000" },
+      },
+    ],
+  ],
+};
+
+export default config;

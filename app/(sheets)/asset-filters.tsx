@@ -1,0 +1,1 @@
+export { AssetFilterSheet as default } from "@/components/assets/asset-filter-sheet";

@@ -1,0 +1,1 @@
+export { AssetFormSheet as default } from "@/components/asset-form/asset-form-sheet";

@@ -1,0 +1,1 @@
+export { AssetDetailScreen as default } from "@/components/asset-detail/asset-detail-screen";

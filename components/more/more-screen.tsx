@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { TabScreen } from "@/components/navigation/tab-screen";
+import { Avatar } from "@/components/ui/avatar";
+import { SettingsTile } from "@/components/ui/icon-tile";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { ScreenScrollView } from "@/components/ui/screen-content";
+import { useCurrentMember, useOrganisation } from "@/hooks/use-identity";
+import { ROLE_LABELS } from "@/libs/member-names";
+import { joinDetails } from "@/libs/text";
+import { SignOutRow } from "./sign-out-row";
+
+export function MoreScreen(): ReactNode {
+  const member = useCurrentMember();
+  const organisation = useOrganisation();
+
+  return (
+    <TabScreen title="More">
+      <ScreenScrollView>
+        <ListGroup>
+          <ListRow
+            title={member.displayName}
+            isStrong
+            subtitle={joinDetails(ROLE_LABELS[member.role], organisation.name)}
+            leading={<Avatar member={member} size={50} />}
+          />
+        </ListGroup>
+        {member.role === "admin" && (
+          <ListGroup title="Organisation">
+            <ListRow
+              title="Invite"
+              leading={<SettingsTile icon="account-plus" color="blue" />}
+              onPress={() => router.push("/invite")}
+            />
+          </ListGroup>
+        )}
+        <ListGroup title="This phone">
+          <SignOutRow />
+        </ListGroup>
+      </ScreenScrollView>
+    </TabScreen>
+  );
+}

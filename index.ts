@@ -1,0 +1,4 @@
+import { registerApp } from "./platform/register-app";
+import { nativeServices } from "./platform/native-services";
+
+registerApp(nativeServices);
