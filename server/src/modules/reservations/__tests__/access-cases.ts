@@ -8,15 +8,13 @@ export const accessCases = {
     roles: ["admin", "member", "kiosk"],
     async checkIsolation(owner, outsider) {
       const { orgId, id: assetId } = await createAsset(owner);
-      await testServer.db
-        .insert(reservations)
-        .values({
-          orgId,
-          assetId,
-          memberId: owner.member.id,
-          startAt: getRelativeTime(1),
-          endAt: getRelativeTime(2),
-        });
+      await testServer.db.insert(reservations).values({
+        orgId,
+        assetId,
+        memberId: owner.member.id,
+        startAt: getRelativeTime(1),
+        endAt: getRelativeTime(2),
+      });
 
       expect((await outsider.get("/reservations")).body.items).toEqual([]);
     },

@@ -1,0 +1,3 @@
+import type { CreateBillingService } from "@/platform/billing";
+
+export const createFakeBillingService: CreateBillingService = () => ({});

@@ -1,0 +1,3 @@
+import type { MapService } from "@/platform/map";
+
+export const browserMapService: MapService = {};

@@ -1,0 +1,3 @@
+import type { PhotoService } from "@/platform/photos";
+
+export const browserPhotoService: PhotoService = {};

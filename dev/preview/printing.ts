@@ -1,0 +1,3 @@
+import type { PrintService } from "@/platform/printing";
+
+export const browserPrintService: PrintService = {};
