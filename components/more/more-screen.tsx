@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { TabScreen } from "@/components/navigation/tab-screen";
 import { Avatar } from "@/components/ui/avatar";
-import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useCurrentMember, useOrganisation } from "@/hooks/use-identity";
 import { ROLE_LABELS } from "@/libs/member-names";
 import { joinDetails } from "@/libs/text";
+import { AdminSections } from "./admin-sections";
 import { SignOutRow } from "./sign-out-row";
 
 export function MoreScreen(): ReactNode {
@@ -24,17 +24,10 @@ export function MoreScreen(): ReactNode {
             isStrong
             subtitle={joinDetails(ROLE_LABELS[member.role], organisation.name)}
             leading={<Avatar member={member} size={50} />}
+            onPress={() => router.push("/account")}
           />
         </ListGroup>
-        {member.role === "admin" && (
-          <ListGroup title="Organisation">
-            <ListRow
-              title="Invite"
-              leading={<SettingsTile icon="account-plus" color="blue" />}
-              onPress={() => router.push("/invite")}
-            />
-          </ListGroup>
-        )}
+        {member.role === "admin" && <AdminSections />}
         <ListGroup title="This phone">
           <SignOutRow />
         </ListGroup>

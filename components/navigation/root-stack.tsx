@@ -36,18 +36,32 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="assets/[id]" />
           <Stack.Screen name="scan" options={{ animation: "fade", animationDuration: 150 }} />
+          <Stack.Screen name="sync" />
+          <Stack.Screen name="account" />
           <Stack.Screen name="(sheets)/asset-filters" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/reservation-form" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/name-form" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/password-form" options={SHEET_OPTIONS} />
         </Stack.Protected>
 
         <Stack.Protected guard={role === "admin"}>
+          <Stack.Screen name="admin" />
           <Stack.Screen name="(sheets)/asset-form" options={SHEET_OPTIONS} />
           <Stack.Screen name="(sheets)/invite" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/member-form" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/pin-form" options={SHEET_OPTIONS} />
+          <Stack.Screen name="(sheets)/tracker-form" options={SHEET_OPTIONS} />
+        </Stack.Protected>
+
+        <Stack.Protected guard={Boolean(identity?.kiosk)}>
+          <Stack.Screen name="kiosk" options={{ gestureEnabled: false }} />
         </Stack.Protected>
 
         <Stack.Protected guard={identity === null}>
           <Stack.Screen name="(auth)/sign-in" />
           <Stack.Screen name="(auth)/create-organisation" />
           <Stack.Screen name="(auth)/join" />
+          <Stack.Screen name="(auth)/reset-password" />
         </Stack.Protected>
       </Stack>
     </ThemeProvider>

@@ -5,6 +5,7 @@ import { authRoutes } from "./modules/auth/routes.ts";
 import { billingRoutes } from "./modules/billing/routes.ts";
 import { conflictRoutes } from "./modules/conflicts/routes.ts";
 import { damageRoutes } from "./modules/damage/routes.ts";
+import { digestRoutes } from "./modules/digest/routes.ts";
 import { dueDateRoutes } from "./modules/due-dates/routes.ts";
 import { exportRoutes } from "./modules/exports/routes.ts";
 import { healthRoutes } from "./modules/health/routes.ts";
@@ -44,4 +45,5 @@ export const routes: Route[] = [
   ...reservationRoutes,
   ...trackerRoutes,
   ...summaryRoutes,
+  ...digestRoutes,
 ];

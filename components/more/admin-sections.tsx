@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import type { ComponentProps, ReactNode } from "react";
+import { SettingsTile } from "@/components/ui/icon-tile";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { useMembers } from "@/hooks/use-members";
+import { formatNumber } from "@/libs/text";
+
+interface AdminRowProps extends ComponentProps<typeof SettingsTile> {
+  title: string;
+  href: string;
+  value?: string;
+}
+
+function AdminRow({ title, href, value, ...tileProps }: AdminRowProps): ReactNode {
+  return (
+    <ListRow
+      title={title}
+      value={value}
+      leading={<SettingsTile {...tileProps} />}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+function formatNonZeroCount(count: number | undefined): string | undefined {
+  return count ? formatNumber(count) : undefined;
+}
+
+export function AdminSections(): ReactNode {
+  const memberCount = useMembers().filter(({ active }) => active).length;
+
+  return (
+    <>
+      <ListGroup title="Needs attention">
+        <AdminRow title="Repair queue" href="/admin/repairs" icon="wrench" color="orange" />
+        <AdminRow title="Conflicts" href="/admin/conflicts" icon="sync-alert" color="red" />
+      </ListGroup>
+      <ListGroup title="Equipment">
+        <AdminRow title="Summary" href="/admin/summary" icon="chart-bar" color="blue" />
+        <AdminRow title="Import CSV" href="/admin/import" icon="tray-arrow-down" color="green" />
+        <AdminRow title="Labels" href="/admin/labels" icon="qrcode" color="indigo" />
+        <AdminRow title="Trackers" href="/admin/trackers" icon="crosshairs-gps" color="teal" />
+      </ListGroup>
+      <ListGroup title="Organisation">
+        <AdminRow
+          title="Members"
+          href="/admin/members"
+          icon="account-multiple"
+          color="blue"
+          value={formatNonZeroCount(memberCount)}
+        />
+        <AdminRow title="Kiosk mode" href="/admin/kiosks" icon="tablet" color="purple" />
+        <AdminRow title="Plan" href="/admin/plan" icon="star" color="grey" />
+        <AdminRow
+          title="Name and time zone"
+          href="/admin/organisation"
+          icon="domain"
+          color="indigo"
+        />
+      </ListGroup>
+    </>
+  );
+}
