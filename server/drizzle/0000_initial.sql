@@ -72,6 +72,7 @@ CREATE TABLE "invites" (
 	"org_id" uuid NOT NULL,
 	"email" text NOT NULL,
 	"role" text NOT NULL,
+	"member_id" uuid,
 	"code_hash" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
@@ -96,6 +97,7 @@ CREATE TABLE "members" (
 	"kiosk_pin_hash" text,
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	"sync_xid" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	CONSTRAINT "members_org_id_id_pk" PRIMARY KEY("org_id","id"),
 	CONSTRAINT "members_user_key" UNIQUE("auth_user_id"),
@@ -220,6 +222,7 @@ ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_transaction_fk" FORE
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_reporter_fk" FOREIGN KEY ("org_id","reporter_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_fk" FOREIGN KEY ("org_id","auth_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

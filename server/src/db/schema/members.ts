@@ -19,6 +19,8 @@ export const users = pgTable(
   ],
 );
 
+export const PIN_CONSTRAINT = "members_pin_key";
+
 export const members = pgTable(
   "members",
   {
@@ -29,6 +31,8 @@ export const members = pgTable(
     kioskPinHash: text(),
     active: boolean().notNull().default(true),
     createdAt: isoTimestamp().notNull().default(NOW),
+    /** Set when the member deleted their account. The anonymised row stays for the history. */
+    deletedAt: isoTimestamp(),
     syncXid: xid8()
       .notNull()
       .default(CURRENT_XID)
@@ -38,7 +42,7 @@ export const members = pgTable(
     primaryKey({ columns: [table.orgId, table.id] }),
     referenceWithinOrg("members_user_fk", [table.orgId, table.authUserId], users),
     unique("members_user_key").on(table.authUserId),
-    unique("members_pin_key").on(table.orgId, table.kioskPinHash),
+    unique(PIN_CONSTRAINT).on(table.orgId, table.kioskPinHash),
     index("members_sync_index").on(table.orgId, table.syncXid),
   ],
 );

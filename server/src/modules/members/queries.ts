@@ -7,6 +7,11 @@ import type { SyncPage } from "../../http/schemas.ts";
 import type { Auth } from "../sessions/auth.ts";
 import type { Member } from "./schemas.ts";
 
+export interface MemberReference {
+  orgId: string;
+  memberId: string;
+}
+
 function selectMembers(db: Executor, orgId: string, condition: SQL | undefined): Promise<Member[]> {
   return db
     .select({
@@ -18,6 +23,7 @@ function selectMembers(db: Executor, orgId: string, condition: SQL | undefined):
       role: members.role,
       active: members.active,
       hasPin: sql<boolean>`${members.kioskPinHash} is not null`,
+      deletedAt: members.deletedAt,
     })
     .from(members)
     .leftJoin(users, and(eq(users.orgId, members.orgId), eq(users.id, members.authUserId)))

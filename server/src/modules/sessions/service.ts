@@ -9,7 +9,7 @@ import { refreshTokens, sessions } from "../../db/schema/sessions.ts";
 import type { Config } from "../../config.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { UnauthorizedError } from "../../http/errors.ts";
-import { getMember } from "../members/queries.ts";
+import { getMember, type MemberReference } from "../members/queries.ts";
 import { getOrganisation } from "../organisations/queries.ts";
 import { signAccessToken } from "./access-tokens.ts";
 import type { Identity, Session } from "./schemas.ts";
@@ -125,6 +125,18 @@ export async function endSession(
     .where(eq(refreshTokens.tokenHash, hashToken(refreshToken)));
   const [session] = await db.delete(sessions).where(inArray(sessions.id, sessionIds)).returning();
   if (session) changes.publish(session.orgId, ["sessions"]);
+}
+
+/** Publish the topic "sessions" after the commit, which closes the sockets of the ended sessions. */
+export async function endMemberSessions(
+  tx: Executor,
+  { orgId, memberId }: MemberReference,
+  keptSessionId?: string,
+): Promise<void> {
+  const isNotKept = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  await tx
+    .delete(sessions)
+    .where(and(eq(sessions.orgId, orgId), eq(sessions.memberId, memberId), isNotKept));
 }
 
 export async function pruneSessions({ db }: Dependencies, now: Date): Promise<void> {
