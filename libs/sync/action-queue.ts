@@ -1,6 +1,7 @@
 import { Observable } from "@/libs/observable";
 import { parseStoredJson, type BatchStorage } from "@/libs/storage";
 import type { ActionDraft, QueuedAction, QueueOwner } from "./queued-action";
+import { SerialExecutor } from "./serial-executor";
 
 const KEY_PREFIX = "action-queue.v1.";
 
@@ -10,7 +11,7 @@ const KEY_PREFIX = "action-queue.v1.";
  */
 export class ActionQueue {
   readonly actions = new Observable<QueuedAction[]>([]);
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeExecutor = new SerialExecutor();
 
   constructor(private readonly storage: BatchStorage) {}
 
@@ -32,7 +33,13 @@ export class ActionQueue {
         state: "pending",
         rejection: null,
       }));
-      await this.saveActions(added);
+      try {
+        await this.saveActions(added);
+      } catch (error) {
+        // On iOS `multiSet` is not atomic, and a stored part would be sent after the next restart.
+        await this.deleteKeys(added.map(({ request }) => request.clientId));
+        throw error;
+      }
       return [...actions, ...added];
     });
   }
@@ -51,11 +58,15 @@ export class ActionQueue {
     });
   }
 
-  removeAction(clientId: string): Promise<void> {
+  removeActions(clientIds: string[]): Promise<void> {
     return this.runWrite(async (actions) => {
-      await this.storage.multiRemove([KEY_PREFIX + clientId]);
-      return actions.filter(({ request }) => request.clientId !== clientId);
+      await this.deleteKeys(clientIds);
+      return actions.filter(({ request }) => !clientIds.includes(request.clientId));
     });
+  }
+
+  private deleteKeys(clientIds: string[]): Promise<void> {
+    return this.storage.multiRemove(clientIds.map((clientId) => KEY_PREFIX + clientId));
   }
 
   private async saveActions(actions: QueuedAction[]): Promise<void> {
@@ -68,10 +79,8 @@ export class ActionQueue {
 
   /** Runs writes one at a time, each on the result of the last. */
   private runWrite(write: (actions: QueuedAction[]) => Promise<QueuedAction[]>): Promise<void> {
-    const result = this.lastWrite.then(async () =>
+    return this.writeExecutor.runTask(async () =>
       this.actions.setValue(await write(this.actions.getValue())),
     );
-    this.lastWrite = result.catch(() => undefined);
-    return result;
   }
 }

@@ -1,9 +1,12 @@
 import type { ApiClient } from "@/libs/api/api-client";
 import { ApiError } from "@/libs/api/errors";
 import { getBackoffDelayMs } from "@/libs/backoff";
+import { Observable } from "@/libs/observable";
 import type { KeyValueStorage } from "@/libs/storage";
 import type { ActionQueue } from "./action-queue";
+import { KioskPinStore } from "./kiosk-pin-store";
 import {
+  isKioskOwner,
   listPendingActions,
   type ActionDraft,
   type Coordinates,
@@ -32,35 +35,38 @@ function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
-function getPinKey(clientId: string): string {
-  return `kiosk-pin.v1.${clientId}`;
-}
-
 /** Sends one owner's queued actions in order, each until the server accepts or rejects it. */
 export class ActionSender {
+  /** The number of consecutive attempts that ended in a retry. */
+  readonly failureCount = new Observable(0);
+  /** Set once per run of sending, so that a rejected batch is reported together. */
+  readonly lastRejectedActions = new Observable<QueuedAction[]>([]);
+  private readonly pinStore: KioskPinStore;
   private readonly coordinateWrites = new Map<string, Promise<void>>();
   private runningFlush: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
   private isStopped = false;
 
-  constructor(private readonly options: ActionSenderOptions) {}
+  constructor(private readonly options: ActionSenderOptions) {
+    this.pinStore = new KioskPinStore(options.secureStorage);
+  }
 
   /** Resolves once the actions are stored on the device, and rejects if they could not be. */
   async submitActions(
     drafts: ActionDraft[],
     { coordinates, kioskPin }: SubmitOptions = {},
   ): Promise<void> {
-    const { queue, owner, secureStorage } = this.options;
+    const { queue, owner } = this.options;
     const clientIds = drafts.map(({ request }) => request.clientId);
-
-    if (kioskPin)
-      await Promise.all(
-        clientIds.map((clientId) => secureStorage.setItem(getPinKey(clientId), kioskPin)),
-      );
-    const queueWrite = queue.enqueueActions(owner, drafts);
-    if (coordinates) this.attachCoordinates(clientIds, coordinates);
-    await queueWrite;
+    try {
+      if (kioskPin) await this.pinStore.savePin(clientIds, kioskPin);
+      const queueWrite = queue.enqueueActions(owner, drafts);
+      if (coordinates) this.attachCoordinates(clientIds, coordinates);
+      await queueWrite;
+    } catch (error) {
+      await this.pinStore.removePins(clientIds);
+      throw error;
+    }
     void this.flush();
   }
 
@@ -73,9 +79,10 @@ export class ActionSender {
     await this.flush();
   }
 
-  async removeAction(clientId: string): Promise<void> {
-    await this.options.queue.removeAction(clientId);
-    await this.options.secureStorage.removeItem(getPinKey(clientId));
+  async removeActions(clientIds: string[]): Promise<void> {
+    await this.options.queue.removeActions(clientIds);
+    if (!this.findNextAction()) this.failureCount.setValue(0);
+    await this.pinStore.removePins(clientIds);
   }
 
   /** Resolves when the queue is empty or a retry is scheduled. Never rejects. */
@@ -113,34 +120,49 @@ export class ActionSender {
   }
 
   private async sendPendingActions(): Promise<void> {
+    const { queue, cache } = this.options;
+    const attemptedIds = new Set<string>();
     clearTimeout(this.retryTimer);
     try {
       for (let action = this.findNextAction(); action; action = this.findNextAction()) {
+        attemptedIds.add(action.request.clientId);
         // After a coordinate write, the next iteration reads the action again.
         await (this.coordinateWrites.get(action.request.clientId) ?? this.sendAction(action));
-        this.failureCount = 0;
+        this.failureCount.setValue(0);
       }
-      void this.options.cache.refreshTopics(["history", "damage"]);
+      void cache.refreshTopics(["assets", "history", "damage"]);
     } catch {
-      if (!this.isStopped)
-        this.retryTimer = setTimeout(
-          () => void this.flush(),
-          getBackoffDelayMs(this.failureCount++),
-        );
-    } finally {
-      this.runningFlush = null;
+      this.scheduleRetry();
     }
+    this.runningFlush = null;
+
+    const rejectedActions = queue.actions
+      .getValue()
+      .filter(({ state, request }) => state !== "pending" && attemptedIds.has(request.clientId));
+    if (rejectedActions.length > 0) this.lastRejectedActions.setValue(rejectedActions);
   }
 
-  private async sendAction({ request }: QueuedAction): Promise<void> {
-    const { api, cache, secureStorage } = this.options;
-    const kioskPin = (await secureStorage.getItem(getPinKey(request.clientId))) ?? undefined;
+  private scheduleRetry(): void {
+    if (this.isStopped) return;
+    const failureCount = this.failureCount.getValue();
+    this.retryTimer = setTimeout(() => void this.flush(), getBackoffDelayMs(failureCount));
+    this.failureCount.setValue(failureCount + 1);
+  }
+
+  private async sendAction({ request, owner }: QueuedAction): Promise<void> {
+    const { api, cache } = this.options;
+    const body = {
+      ...request,
+      kioskPin: isKioskOwner(owner) ? await this.pinStore.readPin(request.clientId) : undefined,
+      // A getter, because the same body is sent again after a token refresh.
+      get sentAt() {
+        return new Date().toISOString();
+      },
+    };
     try {
-      const { asset } = await api.post("/transactions", {
-        body: { ...request, kioskPin, sentAt: new Date().toISOString() },
-      });
+      const { asset } = await api.post("/transactions", { body });
       cache.upsertAsset(asset);
-      await this.removeAction(request.clientId);
+      await this.removeActions([request.clientId]);
     } catch (error) {
       if (!isRejection(error)) throw error;
       await this.recordRejection(request.clientId, error);
@@ -151,7 +173,7 @@ export class ActionSender {
     clientId: string,
     { status, code, message, details }: ApiError,
   ): Promise<void> {
-    const { queue, cache, secureStorage } = this.options;
+    const { queue, cache } = this.options;
     const state = status === 409 ? "conflict" : "failed";
     // The explanation names the current holder, who may be new to this device.
     await cache.refreshTopics(["assets", "members"]);
@@ -160,6 +182,6 @@ export class ActionSender {
       state,
       rejection: { status, code, message, details },
     }));
-    if (state === "conflict") await secureStorage.removeItem(getPinKey(clientId));
+    if (state === "conflict") await this.pinStore.removePins([clientId]);
   }
 }

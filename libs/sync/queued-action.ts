@@ -32,11 +32,19 @@ export interface QueuedAction extends ActionDraft {
   rejection: (Schemas["Error"] & { status: number }) | null;
 }
 
+function getKioskOwnerId(orgId: string): string {
+  return `kiosk-${orgId}`;
+}
+
 export function getQueueOwner({ member, organisation }: Identity): QueueOwner {
   const orgId = organisation.id;
   return member
     ? { id: member.id, orgId, name: member.displayName }
-    : { id: `kiosk-${orgId}`, orgId, name: "Kiosk" };
+    : { id: getKioskOwnerId(orgId), orgId, name: "Kiosk" };
+}
+
+export function isKioskOwner({ id, orgId }: QueueOwner): boolean {
+  return id === getKioskOwnerId(orgId);
 }
 
 export function listPendingActions(actions: QueuedAction[], ownerId: string): QueuedAction[] {
