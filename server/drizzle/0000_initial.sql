@@ -85,6 +85,8 @@ CREATE TABLE "kiosks" (
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"pin_failures" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "kiosks_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint

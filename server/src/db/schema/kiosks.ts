@@ -1,4 +1,5 @@
-import { pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { jsonb, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import type { PinFailure } from "../../domain/pin-throttle.ts";
 import { isoTimestamp, NOW } from "../columns.ts";
 import { entityColumns } from "./organisations.ts";
 
@@ -8,6 +9,9 @@ export const kiosks = pgTable(
     ...entityColumns,
     name: text().notNull(),
     createdAt: isoTimestamp().notNull().default(NOW),
+    /** When the kiosk last sent a PIN. */
+    lastUsedAt: isoTimestamp(),
+    pinFailures: jsonb().$type<PinFailure[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.orgId, table.id] })],
 );
