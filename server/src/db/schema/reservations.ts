@@ -29,6 +29,10 @@ export const reservations = pgTable(
     referenceWithinOrg("reservations_member_fk", [table.orgId, table.memberId], members),
     check("reservations_range_check", sql`${table.endAt} > ${table.startAt}`),
     index("reservations_asset_index").on(table.assetId, table.endAt),
+    index("reservations_end_index").on(table.orgId, table.endAt),
+    index("reservations_active_index")
+      .on(table.orgId, table.memberId, table.startAt)
+      .where(sql`${table.status} = 'active'`),
     index("reservations_sync_index").on(table.orgId, table.syncXid),
   ],
 );

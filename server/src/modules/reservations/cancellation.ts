@@ -3,23 +3,15 @@ import { NOW } from "../../db/columns.ts";
 import type { Executor } from "../../db/database.ts";
 import type { AssetRow } from "../../db/schema/assets.ts";
 import { reservations } from "../../db/schema/reservations.ts";
+import { updateReservations } from "./queries.ts";
 
-async function cancelReservations(tx: Executor, orgId: string, condition: SQL): Promise<void> {
-  await tx
-    .update(reservations)
-    .set({ status: "cancelled" })
-    .where(
-      and(
-        eq(reservations.orgId, orgId),
-        eq(reservations.status, "active"),
-        gt(reservations.endAt, NOW),
-        condition,
-      ),
-    );
+function cancelUpcomingReservations(tx: Executor, orgId: string, condition: SQL): Promise<void> {
+  const isUpcoming = and(eq(reservations.status, "active"), gt(reservations.endAt, NOW));
+  return updateReservations(tx, orgId, and(isUpcoming, condition), { status: "cancelled" });
 }
 
 export function cancelAssetReservations(tx: Executor, asset: AssetRow): Promise<void> {
-  return cancelReservations(tx, asset.orgId, eq(reservations.assetId, asset.id));
+  return cancelUpcomingReservations(tx, asset.orgId, eq(reservations.assetId, asset.id));
 }
 
 export function cancelMemberReservations(
@@ -27,5 +19,5 @@ export function cancelMemberReservations(
   orgId: string,
   memberId: string,
 ): Promise<void> {
-  return cancelReservations(tx, orgId, eq(reservations.memberId, memberId));
+  return cancelUpcomingReservations(tx, orgId, eq(reservations.memberId, memberId));
 }

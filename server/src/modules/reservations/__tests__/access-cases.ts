@@ -1,22 +1,32 @@
 import { expect } from "vitest";
-import { createAsset, getRelativeTime } from "../../../../test/factories.ts";
-import { testServer } from "../../../../test/test-server.ts";
-import { reservations } from "../../../db/schema/reservations.ts";
+import { createAsset } from "../../../../test/factories.ts";
+import { expectNotFound } from "../../../../test/isolation.ts";
+import {
+  createReservation,
+  fetchReservations,
+  postCancellation,
+  postReservation,
+} from "../../../../test/reservation-factories.ts";
+
+async function reserveNewAsset(admin) {
+  return createReservation(admin, await createAsset(admin));
+}
 
 export const accessCases = {
   "GET /reservations": {
     roles: ["admin", "member", "kiosk"],
     async checkIsolation(owner, outsider) {
-      const { orgId, id: assetId } = await createAsset(owner);
-      await testServer.db.insert(reservations).values({
-        orgId,
-        assetId,
-        memberId: owner.member.id,
-        startAt: getRelativeTime(1),
-        endAt: getRelativeTime(2),
-      });
+      await reserveNewAsset(owner);
 
-      expect((await outsider.get("/reservations")).body.items).toEqual([]);
+      expect(await fetchReservations(outsider)).toEqual([]);
     },
+  },
+  "POST /reservations": {
+    roles: ["admin", "member"],
+    checkIsolation: expectNotFound(createAsset, postReservation),
+  },
+  "POST /reservations/cancel": {
+    roles: ["admin", "member"],
+    checkIsolation: expectNotFound(reserveNewAsset, postCancellation),
   },
 };
