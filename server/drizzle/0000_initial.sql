@@ -57,12 +57,16 @@ CREATE TABLE "email_outbox" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"deduplication_key" text NOT NULL,
-	"recipient" text NOT NULL,
-	"subject" text NOT NULL,
-	"text_body" text NOT NULL,
+	"recipient" text DEFAULT '' NOT NULL,
+	"subject" text DEFAULT '' NOT NULL,
+	"text_body" text DEFAULT '' NOT NULL,
+	"html_body" text DEFAULT '' NOT NULL,
+	"reminder_kind" text,
+	"member_id" uuid,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"retry_at" timestamp (3) with time zone,
-	"sent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"completed_at" timestamp (3) with time zone,
 	CONSTRAINT "email_outbox_org_id_id_pk" PRIMARY KEY("org_id","id"),
 	CONSTRAINT "email_outbox_deduplication_key" UNIQUE("org_id","deduplication_key")
 );
@@ -123,6 +127,14 @@ CREATE TABLE "organisations" (
 	"time_zone" text NOT NULL,
 	"billing_customer_id" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "overdue_reminders" (
+	"org_id" uuid NOT NULL,
+	"asset_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "overdue_reminders_org_id_asset_id_member_id_pk" PRIMARY KEY("org_id","asset_id","member_id")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -223,12 +235,16 @@ ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_asset_fk" FOREIGN KE
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_transaction_fk" FOREIGN KEY ("org_id","transaction_id") REFERENCES "public"."transactions"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_reporter_fk" FOREIGN KEY ("org_id","reporter_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_fk" FOREIGN KEY ("org_id","auth_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -248,8 +264,13 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_member_fk" FOREIGN KE
 CREATE INDEX "assets_sync_index" ON "assets" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "conflicts_status_index" ON "conflicts" USING btree ("org_id","status");--> statement-breakpoint
 CREATE INDEX "damage_reports_asset_index" ON "damage_reports" USING btree ("asset_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "email_outbox_pending_reminder_key" ON "email_outbox" USING btree ("member_id","reminder_kind") WHERE "email_outbox"."completed_at" is null;--> statement-breakpoint
+CREATE INDEX "email_outbox_pending_index" ON "email_outbox" USING btree ("reminder_kind" NULLS FIRST,"created_at") WHERE "email_outbox"."completed_at" is null;--> statement-breakpoint
+CREATE INDEX "email_outbox_member_index" ON "email_outbox" USING btree ("member_id","completed_at");--> statement-breakpoint
 CREATE INDEX "members_sync_index" ON "members" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "reservations_asset_index" ON "reservations" USING btree ("asset_id","end_at");--> statement-breakpoint
+CREATE INDEX "reservations_end_index" ON "reservations" USING btree ("org_id","end_at");--> statement-breakpoint
+CREATE INDEX "reservations_active_index" ON "reservations" USING btree ("org_id","member_id","start_at") WHERE "reservations"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "reservations_sync_index" ON "reservations" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "transactions_time_index" ON "transactions" USING btree ("org_id","at","sequence");--> statement-breakpoint

@@ -1,19 +1,51 @@
 import type { Dependencies } from "../dependencies.ts";
-import { sendPendingEmails } from "../modules/emails/outbox.ts";
+import { enqueueDigests } from "../modules/digest/service.ts";
+import { sendPendingEmails } from "../modules/emails/delivery.ts";
+import { pruneOutbox } from "../modules/emails/outbox.ts";
+import { enqueueOverdueReminders } from "../modules/reminders/overdue-reminders.ts";
+import { enqueueReservationReminders } from "../modules/reminders/reservation-reminders.ts";
+import { closeEndedReservations } from "../modules/reservations/closing.ts";
 import { pruneSessions } from "../modules/sessions/service.ts";
 import { pruneRateLimits } from "../modules/throttling/rate-limits.ts";
 
-type Job = (dependencies: Dependencies, now: Date) => Promise<void>;
+const EVERY_5_SECONDS = "*/5 * * * * *";
+const EVERY_MINUTE = "* * * * *";
+const EVERY_15_MINUTES = "*/15 * * * *";
+const EVERY_HOUR = "0 * * * *";
 
-const JOBS: Job[] = [sendPendingEmails, pruneSessions, pruneRateLimits];
+/** Safe to run in several processes at the same time. `signal` aborts when the process shuts down. */
+type Job = (dependencies: Dependencies, now: Date, signal?: AbortSignal) => Promise<void>;
 
-/** Runs every job once, in order. Each job is safe to run in several processes at the same time. */
-export async function runJobs(dependencies: Dependencies, now = new Date()): Promise<void> {
-  for (const job of JOBS) {
-    try {
-      await job(dependencies, now);
-    } catch (error) {
-      dependencies.logger.error({ error, job: job.name }, "job failed");
-    }
+export const SCHEDULE: { job: Job; cronPattern: string }[] = [
+  { job: closeEndedReservations, cronPattern: EVERY_MINUTE },
+  { job: enqueueReservationReminders, cronPattern: EVERY_MINUTE },
+  { job: enqueueOverdueReminders, cronPattern: EVERY_MINUTE },
+  { job: enqueueDigests, cronPattern: EVERY_15_MINUTES },
+  { job: sendPendingEmails, cronPattern: EVERY_5_SECONDS },
+  { job: pruneOutbox, cronPattern: EVERY_HOUR },
+  { job: pruneSessions, cronPattern: EVERY_HOUR },
+  { job: pruneRateLimits, cronPattern: EVERY_HOUR },
+];
+
+/** Logs a failure instead of throwing it, and returns whether the job succeeded. */
+export async function runJob(
+  job: Job,
+  dependencies: Dependencies,
+  now: Date,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  try {
+    await job(dependencies, now, signal);
+    return true;
+  } catch (error) {
+    dependencies.logger.error({ error, job: job.name }, "job failed");
+    return false;
   }
+}
+
+/** Runs every job once, in order, and returns whether all succeeded. */
+export async function runJobs(dependencies: Dependencies, now = new Date()): Promise<boolean> {
+  const results: boolean[] = [];
+  for (const { job } of SCHEDULE) results.push(await runJob(job, dependencies, now));
+  return results.every(Boolean);
 }
