@@ -61,7 +61,7 @@ export const DARK_PALETTE: Palette = {
 };
 
 export const WHITE = "#FFFFFF";
-export const BRAND_COLOR = LIGHT_PALETTE.primary;
+export const BRAND_GRADIENT = ["#0062CC", "#00479B"] as const;
 
 /** The colour of text or an icon. */
 export type ColorName = "text" | "secondaryText" | "primary" | "onPrimary" | "white" | Tone;

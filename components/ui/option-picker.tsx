@@ -3,11 +3,10 @@ import { normalizeSearchText } from "@/libs/text";
 import { EmptyState } from "./empty-state";
 import { Icon } from "./icon";
 import { Column } from "./layout";
-import { GroupCell } from "./list-group";
+import { GroupedList } from "./grouped-list";
 import { ListRow } from "./list-row";
 import { ModalSheet } from "./modal-sheet";
 import { SheetScreen } from "./screen";
-import { ScreenList } from "./screen-content";
 import { SearchField } from "./text-field";
 
 export interface Option<Value> {
@@ -66,9 +65,9 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactNode 
             maxLength={maxSearchLength}
             onChangeText={setQuery}
           />
-          <ScreenList
-            data={matches}
-            keyExtractor={({ value }) => String(value)}
+          <GroupedList
+            items={matches}
+            getKey={({ value }) => String(value)}
             emptyState={
               <EmptyState
                 icon="magnify"
@@ -76,18 +75,16 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactNode 
                 message={searchText ? "Check the spelling and try again." : emptyMessage}
               />
             }
-            renderItem={({ item, index }) => (
-              <GroupCell isFirst={index === 0} isLast={index === matches.length - 1}>
-                <ListRow
-                  title={item.label}
-                  subtitle={item.detail}
-                  leading={item.leading}
-                  trailing={
-                    item.value === selectedValue ? <Icon name="check" color="primary" /> : null
-                  }
-                  onPress={() => selectValue(item.value)}
-                />
-              </GroupCell>
+            renderRow={(item) => (
+              <ListRow
+                title={item.label}
+                subtitle={item.detail}
+                leading={item.leading}
+                trailing={
+                  item.value === selectedValue ? <Icon name="check" color="primary" /> : null
+                }
+                onPress={() => selectValue(item.value)}
+              />
             )}
           />
         </Column>

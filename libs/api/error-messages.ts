@@ -16,6 +16,7 @@ const COMMON_MESSAGES: ErrorMessages = {
     `The plan allows ${formatCount(Number(limit), "active member")} and is full.`,
   not_found: "That no longer exists.",
   payload_too_large: "That is too large to send.",
+  range_too_long: ({ limit }) => `Choose a range of up to ${formatCount(Number(limit), "day")}.`,
   rate_limited: ({ retryAfterSeconds }) =>
     `Too many tries. Wait ${formatCount(Math.ceil(Number(retryAfterSeconds) / 60), "minute")} and try again.`,
   unauthorized: "You have been signed out. Sign in again.",

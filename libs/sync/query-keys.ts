@@ -10,6 +10,7 @@ export const queryKeys = {
   damageReports: (filter: object) => ["damage", filter],
   history: (filter: HistoryFilter) => ["history", "pages", filter],
   summary: (range: object) => ["history", "summary", range],
+  assetUsage: (range: object) => ["history", "assetUsage", range],
   invites: ["invites"],
   kiosks: ["kiosks"],
   trackers: ["trackers"],

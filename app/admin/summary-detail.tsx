@@ -1,0 +1,1 @@
+export { SummaryDetailScreen as default } from "@/components/summary/summary-detail-screen";
