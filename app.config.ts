@@ -3,6 +3,8 @@ import type { ExpoConfig } from "expo/config";
 const CAMERA_REASON =
   "Pegboard uses the camera to scan tags and to photograph equipment and damage.";
 
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: "Pegboard",
   slug: "pegboard",
@@ -25,8 +27,10 @@ const config: ExpoConfig = {
     },
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     "expo-font",
     "expo-image",
     "expo-localization",

@@ -136,6 +136,7 @@ export const TEXT_STYLES = {
 } as const;
 
 export const RADII = { card: 16, input: 12, button: 14, sheet: 24, pill: 999 };
+export const FLOATING_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.25)";
 export const MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 

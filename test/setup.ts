@@ -20,6 +20,19 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+jest.mock("react-native-maps", () => {
+  const { Component } = jest.requireActual("react");
+  class MapView extends Component {
+    animateToRegion(region) {
+      this.props.onRegionChangeComplete(region);
+    }
+    render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: "Marker" };
+});
+
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
 jest.mock("expo-camera", () => ({

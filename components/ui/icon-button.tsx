@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import {
   CAMERA_COLORS,
+  FLOATING_SHADOW,
   MIN_TOUCH_SIZE,
   RADII,
   resolveColor,
@@ -23,6 +24,8 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: IconButtonVariant;
   isLoading?: boolean;
+  /** Adds a shadow, for use over the map. */
+  isFloating?: boolean;
 }
 
 function getVariantColors(
@@ -43,6 +46,7 @@ export function IconButton({
   onPress,
   variant = "default",
   isLoading,
+  isFloating,
 }: IconButtonProps): ReactNode {
   const palette = usePalette();
   const { color, backgroundColor } = getVariantColors(palette, useControlBackground())[variant];
@@ -51,7 +55,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : () => onPress()}
-      style={[styles.button, { backgroundColor }]}
+      style={[styles.button, isFloating && styles.floating, { backgroundColor }]}
     >
       {isLoading ? (
         <ActivityIndicator color={resolveColor(palette, color)} />
@@ -63,6 +67,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
+  floating: { boxShadow: FLOATING_SHADOW },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,7 +1,14 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
-import { MARGIN, MIN_TOUCH_SIZE, RADII, type ColorName, type IconName } from "@/libs/theme";
+import {
+  FLOATING_SHADOW,
+  MARGIN,
+  MIN_TOUCH_SIZE,
+  RADII,
+  type ColorName,
+  type IconName,
+} from "@/libs/theme";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { Row } from "./layout";
@@ -16,6 +23,8 @@ interface PillProps {
   color?: ColorName;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Adds a shadow, for use over the map. */
+  isFloating?: boolean;
 }
 
 export function Pill({
@@ -25,6 +34,7 @@ export function Pill({
   color = "secondaryText",
   icon,
   trailingIcon,
+  isFloating,
 }: PillProps): ReactNode {
   const palette = usePalette();
   const controlBackground = useControlBackground();
@@ -38,7 +48,11 @@ export function Pill({
     >
       <Row
         gap={5}
-        style={[styles.pill, { backgroundColor: isSelected ? palette.primary : controlBackground }]}
+        style={[
+          styles.pill,
+          isFloating && styles.floating,
+          { backgroundColor: isSelected ? palette.primary : controlBackground },
+        ]}
       >
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
@@ -83,6 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     justifyContent: "center",
   },
+  floating: { boxShadow: FLOATING_SHADOW },
   label: { flexShrink: 1 },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -MARGIN },
   scrollContent: { paddingHorizontal: MARGIN, gap: 8 },

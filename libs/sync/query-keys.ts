@@ -14,4 +14,6 @@ export const queryKeys = {
   invites: ["invites"],
   kiosks: ["kiosks"],
   trackers: ["trackers"],
+  ingestKey: ["trackers", "ingest-key"],
+  timeZones: ["organisation", "time-zones"],
 } as const;

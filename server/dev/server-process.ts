@@ -19,7 +19,8 @@ export async function spawnServer(
   environment: Record<string, string>,
   entryPath = "src/main.ts",
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", entryPath], {
+  const loaderOptions = entryPath.endsWith(".ts") ? ["--import", "tsx"] : [];
+  const child = spawn(process.execPath, [...loaderOptions, entryPath], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,

@@ -21,6 +21,11 @@ function getResponseContent({ response, responseMediaType }: Route): ZodContentO
   return response && { "application/json": { schema: response } };
 }
 
+function listSecuritySchemes({ access, authenticate }: Route): RouteConfig["security"] {
+  if (access !== "public") return [{ accessToken: [] }];
+  return authenticate ? [{ key: [] }] : [];
+}
+
 function toOperation(route: Route): RouteConfig {
   const requestContent = getRequestContent(route);
   return {
@@ -29,7 +34,7 @@ function toOperation(route: Route): RouteConfig {
     summary: route.summary,
     description:
       route.access === "public" ? "Takes no access token." : `Roles: ${route.access.join(", ")}.`,
-    security: route.access === "public" ? [] : [{ accessToken: [] }],
+    security: listSecuritySchemes(route),
     request: {
       params: route.params as z.ZodObject | undefined,
       query: route.query as z.ZodObject | undefined,
@@ -45,6 +50,11 @@ function toOperation(route: Route): RouteConfig {
 export function createOpenApiDocument(routes: Route[]): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent("securitySchemes", "accessToken", { type: "http", scheme: "bearer" });
+  registry.registerComponent("securitySchemes", "key", {
+    type: "http",
+    scheme: "bearer",
+    description: "An ingest key, or BILLING_SECRET.",
+  });
   for (const route of routes) registry.registerPath(toOperation(route));
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: "3.1.0",

@@ -7,8 +7,8 @@ import type { AuthByRole, Role } from "../modules/sessions/auth.ts";
 /** The roles whose access token the route accepts. A "public" route takes no access token. */
 type Access = "public" | readonly Role[];
 
-interface RouteInput<RouteAccess extends Access, Params, Query, Body> {
-  auth: RouteAccess extends readonly Role[] ? AuthByRole[RouteAccess[number]] : undefined;
+interface RouteInput<RouteAccess extends Access, Params, Query, Body, KeyAuth> {
+  auth: RouteAccess extends readonly Role[] ? AuthByRole[RouteAccess[number]] : KeyAuth;
   params: Params;
   query: Query;
   body: Body;
@@ -22,11 +22,14 @@ export interface Route<
   Query = unknown,
   Body = unknown,
   Result = unknown,
+  KeyAuth = unknown,
 > {
   method: "get" | "post" | "put" | "patch" | "delete";
   path: string;
   summary: string;
   access: RouteAccess;
+  /** For a "public" route that takes a key of its own. It runs before validation, and its result is `auth`. */
+  authenticate?: (request: Request, dependencies: Dependencies) => Promise<KeyAuth>;
   /** The route is mounted only when this returns true. */
   isEnabled?: (config: Config) => boolean;
   params?: z.ZodType<Params>;
@@ -41,15 +44,20 @@ export interface Route<
   /** Set instead of `response` when `handle` writes a response of this media type itself. */
   responseMediaType?: string;
   handle(
-    input: RouteInput<RouteAccess, Params, Query, Body>,
+    input: RouteInput<RouteAccess, Params, Query, Body, KeyAuth>,
     dependencies: Dependencies,
   ): Promise<NoInfer<Result>>;
 }
 
 /** One definition gives the route's validation, its handler's types and its OpenAPI operation. */
-export function defineRoute<const RouteAccess extends Access, Params, Query, Body, Result = void>(
-  route: Route<RouteAccess, Params, Query, Body, Result>,
-): Route {
+export function defineRoute<
+  const RouteAccess extends Access,
+  Params,
+  Query,
+  Body,
+  Result = void,
+  KeyAuth = undefined,
+>(route: Route<RouteAccess, Params, Query, Body, Result, KeyAuth>): Route {
   return route as Route;
 }
 

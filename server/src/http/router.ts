@@ -2,7 +2,7 @@ import { promisify } from "node:util";
 import express, { type Request, type RequestHandler, type Router } from "express";
 import type { Dependencies } from "../dependencies.ts";
 import { MAX_JSON_BODY_BYTES } from "../domain/limits.ts";
-import { authenticateToken, getBearerToken, type Auth } from "../modules/sessions/auth.ts";
+import { authenticateToken, getBearerToken } from "../modules/sessions/auth.ts";
 import { ForbiddenError, UnauthorizedError } from "./errors.ts";
 import { getSuccessStatus, type Route } from "./route.ts";
 import { parseInput } from "./validation.ts";
@@ -10,11 +10,11 @@ import { parseInput } from "./validation.ts";
 const jsonParser = express.json({ limit: MAX_JSON_BODY_BYTES });
 
 async function authorizeRequest(
-  { access }: Route,
+  { access, authenticate }: Route,
   request: Request,
   dependencies: Dependencies,
-): Promise<Auth | undefined> {
-  if (access === "public") return undefined;
+): Promise<unknown> {
+  if (access === "public") return authenticate?.(request, dependencies);
 
   const accessToken = getBearerToken(request);
   if (!accessToken)

@@ -19,14 +19,14 @@ export const timestampSchema = z.iso
   .check(supportedYearCheck)
   .overwrite((value) => new Date(value).toISOString());
 
-/** Trimmed text that PostgreSQL can store. */
+/** Trimmed text that PostgreSQL can store, with LF line ends. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
     .refine((value) => !value.includes("\0"), "must not contain the NUL character")
-    .overwrite((value) => value.toWellFormed());
+    .overwrite((value) => value.toWellFormed().replace(/\r\n?/g, "\n"));
 }
 
 /** Text that can be omitted or null. Blank text becomes null. */
