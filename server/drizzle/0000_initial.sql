@@ -187,6 +187,24 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_owner_check" CHECK (num_nonnulls("sessions"."member_id", "sessions"."kiosk_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "ingest_keys" (
+	"org_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "ingest_keys_org_id_pk" PRIMARY KEY("org_id"),
+	CONSTRAINT "ingest_keys_hash_key" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_pings" (
+	"org_id" uuid NOT NULL,
+	"tracker_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"battery_pct" integer,
+	CONSTRAINT "tracker_pings_org_id_tracker_id_at_pk" PRIMARY KEY("org_id","tracker_id","at")
+);
+--> statement-breakpoint
 CREATE TABLE "trackers" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -195,9 +213,10 @@ CREATE TABLE "trackers" (
 	"last_lat" double precision,
 	"last_lng" double precision,
 	"last_report_at" timestamp (3) with time zone,
+	"last_ping_at" timestamp (3) with time zone,
+	"fix_cutoff_at" timestamp (3) with time zone,
 	"battery_pct" integer,
 	CONSTRAINT "trackers_org_id_id_pk" PRIMARY KEY("org_id","id"),
-	CONSTRAINT "trackers_device_key" UNIQUE("org_id","device_id"),
 	CONSTRAINT "trackers_asset_key" UNIQUE("asset_id")
 );
 --> statement-breakpoint
@@ -254,6 +273,8 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_fk" FOREIGN 
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_kiosk_fk" FOREIGN KEY ("org_id","kiosk_id") REFERENCES "public"."kiosks"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ingest_keys" ADD CONSTRAINT "ingest_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_pings" ADD CONSTRAINT "tracker_pings_tracker_fk" FOREIGN KEY ("org_id","tracker_id") REFERENCES "public"."trackers"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trackers" ADD CONSTRAINT "trackers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trackers" ADD CONSTRAINT "trackers_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +294,8 @@ CREATE INDEX "reservations_end_index" ON "reservations" USING btree ("org_id","e
 CREATE INDEX "reservations_active_index" ON "reservations" USING btree ("org_id","member_id","start_at") WHERE "reservations"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "reservations_sync_index" ON "reservations" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "tracker_pings_at_index" ON "tracker_pings" USING btree ("at");--> statement-breakpoint
+CREATE UNIQUE INDEX "trackers_device_key" ON "trackers" USING btree ("org_id",lower("device_id"));--> statement-breakpoint
 CREATE INDEX "transactions_time_index" ON "transactions" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_asset_index" ON "transactions" USING btree ("asset_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_actor_index" ON "transactions" USING btree ("actor_id","at","sequence");--> statement-breakpoint
