@@ -12,6 +12,7 @@ export const queryKeys = {
   summary: (range: object) => ["history", "summary", range],
   assetUsage: (range: object) => ["history", "assetUsage", range],
   invites: ["invites"],
+  digest: ["organisation", "digest"],
   kiosks: ["kiosks"],
   trackers: ["trackers"],
   ingestKey: ["trackers", "ingest-key"],
