@@ -39,6 +39,16 @@ CREATE TABLE "conflicts" (
 	CONSTRAINT "conflicts_transaction_key" UNIQUE("transaction_id")
 );
 --> statement-breakpoint
+CREATE TABLE "damage_photos" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"photo_index" smallint NOT NULL,
+	"photo_id" uuid NOT NULL,
+	CONSTRAINT "damage_photos_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "damage_photos_index_key" UNIQUE("org_id","report_id","photo_index")
+);
+--> statement-breakpoint
 CREATE TABLE "damage_reports" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -49,6 +59,8 @@ CREATE TABLE "damage_reports" (
 	"status" text DEFAULT 'open' NOT NULL,
 	"reported_at" timestamp (3) with time zone NOT NULL,
 	"resolved_at" timestamp (3) with time zone,
+	"resolver_id" uuid,
+	"resolution_note" text,
 	CONSTRAINT "damage_reports_org_id_id_pk" PRIMARY KEY("org_id","id"),
 	CONSTRAINT "damage_reports_transaction_key" UNIQUE("transaction_id")
 );
@@ -249,10 +261,14 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_photo_fk" FOREIGN KEY ("org_id","pho
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_transaction_fk" FOREIGN KEY ("org_id","transaction_id") REFERENCES "public"."transactions"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_resolver_fk" FOREIGN KEY ("org_id","resolved_by_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_photos" ADD CONSTRAINT "damage_photos_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_photos" ADD CONSTRAINT "damage_photos_report_fk" FOREIGN KEY ("org_id","report_id") REFERENCES "public"."damage_reports"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_photos" ADD CONSTRAINT "damage_photos_photo_fk" FOREIGN KEY ("org_id","photo_id") REFERENCES "public"."photos"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_transaction_fk" FOREIGN KEY ("org_id","transaction_id") REFERENCES "public"."transactions"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_reporter_fk" FOREIGN KEY ("org_id","reporter_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_resolver_fk" FOREIGN KEY ("org_id","resolver_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +301,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_member_fk" FOREIGN KE
 CREATE INDEX "assets_sync_index" ON "assets" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "conflicts_status_index" ON "conflicts" USING btree ("org_id","status");--> statement-breakpoint
 CREATE INDEX "damage_reports_asset_index" ON "damage_reports" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "damage_reports_status_index" ON "damage_reports" USING btree ("org_id","status","resolved_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "email_outbox_pending_reminder_key" ON "email_outbox" USING btree ("member_id","reminder_kind") WHERE "email_outbox"."completed_at" is null;--> statement-breakpoint
 CREATE INDEX "email_outbox_pending_index" ON "email_outbox" USING btree ("reminder_kind" NULLS FIRST,"created_at") WHERE "email_outbox"."completed_at" is null;--> statement-breakpoint
 CREATE INDEX "email_outbox_member_index" ON "email_outbox" USING btree ("member_id","completed_at");--> statement-breakpoint
