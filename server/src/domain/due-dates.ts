@@ -1,0 +1,27 @@
+import type { AssetState } from "./asset-status.ts";
+import type { ReservationWindow } from "./reservations.ts";
+
+export interface DueDateLimit<Reservation> {
+  latestDueAt: string;
+  reservation: Reservation;
+}
+
+/**
+ * Returns how late a held asset's due date can be set, or null when no other member has reserved it.
+ * A due date that already reaches into the reservation can be kept or shortened.
+ */
+export function findDueDateLimit<T extends ReservationWindow>(
+  { holderId, dueAt }: Pick<AssetState, "holderId" | "dueAt">,
+  reservations: readonly T[],
+  now: string,
+): DueDateLimit<T> | null {
+  const [reservation] = reservations
+    .filter(
+      ({ status, memberId, endAt }) => status === "active" && memberId !== holderId && endAt > now,
+    )
+    .sort((first, second) => (first.startAt < second.startAt ? -1 : 1));
+  if (!reservation) return null;
+
+  const { startAt } = reservation;
+  return { reservation, latestDueAt: dueAt !== null && dueAt > startAt ? dueAt : startAt };
+}
