@@ -1,10 +1,9 @@
 import { index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { CONFLICT_STATUSES } from "../../domain/conflicts.ts";
 import { isoTimestamp, referenceWithinOrg } from "../columns.ts";
 import { members } from "./members.ts";
 import { entityColumns } from "./organisations.ts";
 import { transactions } from "./transactions.ts";
-
-export const CONFLICT_STATUSES = ["open", "dismissed", "reassigned"] as const;
 
 /** An admin's decision about a rejected transaction. */
 export const conflicts = pgTable(

@@ -3,6 +3,7 @@ import { getViolatedConstraint } from "../../db/rows.ts";
 import { CLIENT_ID_CONSTRAINT } from "../../db/schema/transactions.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { findRejection, type ConflictDetails } from "../../domain/action-rules.ts";
+import { hasReceiver } from "../../domain/conflicts.ts";
 import { correctDeviceTime } from "../../domain/device-time.ts";
 import type { Actor } from "../../domain/roles.ts";
 import { ApiError, ForbiddenError } from "../../http/errors.ts";
@@ -26,7 +27,7 @@ function getReceiverId(
   { type, toMemberId }: TransactionBody,
   actorId: string | null,
 ): string | null {
-  return type === "check_out" || type === "handoff" ? (toMemberId ?? actorId) : null;
+  return hasReceiver(type) ? (toMemberId ?? actorId) : null;
 }
 
 async function storeAction(
