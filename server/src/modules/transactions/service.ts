@@ -11,6 +11,7 @@ import { lockAsset } from "../assets/locks.ts";
 import { getAsset } from "../assets/queries.ts";
 import { createDamageReport } from "../damage/asset-reports.ts";
 import { assertActiveMember } from "../members/queries.ts";
+import { fulfilExpiredReservation } from "../reservations/closing.ts";
 import { findAssetReservationAt } from "../reservations/queries.ts";
 import { appendConflict, appendTransaction } from "./append.ts";
 import { findTransactionByClientId } from "./queries.ts";
@@ -65,6 +66,7 @@ async function storeAction(
   }
 
   const { transaction } = await appendTransaction(tx, asset, entry);
+  await fulfilExpiredReservation(tx, reservation, transaction.toMemberId);
   if (actor && body.type === "damage") await createDamageReport(tx, asset, transaction, actor.id);
   return transaction;
 }
