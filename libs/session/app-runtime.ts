@@ -4,6 +4,7 @@ import type { Session } from "@/libs/api/types";
 import { Observable } from "@/libs/observable";
 import { parseStoredJson, type BatchStorage, type KeyValueStorage } from "@/libs/storage";
 import { ActionQueue } from "@/libs/sync/action-queue";
+import { SerialExecutor } from "@/libs/sync/serial-executor";
 import { SessionRuntime } from "./session-runtime";
 
 export const SESSION_STORAGE_KEY = "session.v1";
@@ -21,6 +22,8 @@ export class AppRuntime {
   readonly session = new Observable<SessionRuntime | null>(null);
   readonly publicApi: ApiClient;
   readonly queue: ActionQueue;
+  // A slow sign-out would otherwise end the session of a sign-in that began after it.
+  private readonly sessionExecutor = new SerialExecutor();
 
   constructor(private readonly dependencies: AppDependencies) {
     this.publicApi = createApiClient(dependencies.transport);
@@ -30,26 +33,40 @@ export class AppRuntime {
   /** Restores the queue and the stored session. It waits for no request. */
   async start(): Promise<void> {
     const [storedSession] = await Promise.all([
-      this.dependencies.secureStorage.getItem(SESSION_STORAGE_KEY),
+      // The read fails when the system has lost the encryption key. Signing in replaces the entry.
+      this.dependencies.secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null),
       this.queue.load(),
     ]);
     const session = parseStoredJson<Session>(storedSession);
     if (session) await this.startSession(session);
   }
 
-  /** Replaces the current session, if there is one. */
-  async signIn(session: Session): Promise<void> {
-    await this.endCurrentSession();
-    await this.saveSession(session);
-    await this.startSession(session);
+  /** Replaces the current session, if there is one. When it rejects, no one is signed in. */
+  signIn(session: Session): Promise<void> {
+    return this.sessionExecutor.runTask(async () => {
+      await this.endCurrentSession();
+      try {
+        await this.saveSession(session);
+        await this.startSession(session);
+      } catch (error) {
+        await this.deleteSession();
+        throw error;
+      }
+    });
   }
 
-  async signOut(): Promise<void> {
-    await Promise.all([
-      this.endCurrentSession(),
-      this.dependencies.secureStorage.removeItem(SESSION_STORAGE_KEY),
-    ]);
-    this.session.setValue(null);
+  signOut(): Promise<void> {
+    return this.sessionExecutor.runTask(async () => {
+      await Promise.all([this.endCurrentSession(), this.deleteSession()]);
+    });
+  }
+
+  private async deleteSession(): Promise<void> {
+    try {
+      await this.dependencies.secureStorage.removeItem(SESSION_STORAGE_KEY);
+    } finally {
+      this.session.setValue(null);
+    }
   }
 
   private saveSession(session: Session): Promise<void> {

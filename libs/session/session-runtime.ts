@@ -79,7 +79,11 @@ export class SessionRuntime {
       actions.subscribe(copyQueueToStore),
       this.persister.subscribe(),
       this.cache.subscribe(),
-      this.store.sub(identityAtom, () => void this.saveSession()),
+      // After a failed write the next launch starts with the older identity, and fetches it again.
+      this.store.sub(identityAtom, () => void this.saveSession().catch(() => undefined)),
+      this.store.sub(isOnlineAtom, () => {
+        if (this.store.get(isOnlineAtom)) void this.sender.flush();
+      }),
     ];
     this.liveUpdates.start();
     void this.sender.flush();

@@ -1,11 +1,12 @@
 import { CHANGE_TOPICS } from "@domain/realtime";
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 import { parseStoredJson, type KeyValueStorage } from "@/libs/storage";
 
 /** Increase this when cached data changes shape. Older caches are then ignored and refetched. */
 const CACHE_VERSION = 1;
 const WRITE_DELAY_MS = 500;
 const MAX_QUERIES_PER_TOPIC = 30;
+const MAX_PAGES_PER_QUERY = 2;
 
 // The identity is stored with the session's tokens.
 const PERSISTED_TOPICS: string[] = CHANGE_TOPICS.filter(
@@ -20,6 +21,16 @@ interface StoredTopic {
 
 function getStorageKey(topic: string): string {
   return `cache-${topic}.json`;
+}
+
+/** A refresh refetches every cached page in turn, so a long scroll must not outlast a restart. */
+function limitPageCount(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return {
+    pages: pages.slice(0, MAX_PAGES_PER_QUERY),
+    pageParams: pageParams.slice(0, MAX_PAGES_PER_QUERY),
+  };
 }
 
 /** Saves query data, one file per topic, so that a new history page does not rewrite every asset. */
@@ -88,7 +99,7 @@ export class CachePersister {
       .findAll({ queryKey: [topic], predicate: ({ state }) => state.data !== undefined })
       .map(({ queryKey, state }) => ({
         queryKey,
-        data: state.data,
+        data: limitPageCount(state.data),
         updatedAt: state.dataUpdatedAt,
       }))
       .sort((first, second) => second.updatedAt - first.updatedAt)
