@@ -22,6 +22,14 @@ export function findDueDateLimit<T extends ReservationWindow>(
     .sort((first, second) => (first.startAt < second.startAt ? -1 : 1));
   if (!reservation) return null;
 
-  const { startAt } = reservation;
-  return { reservation, latestDueAt: dueAt !== null && dueAt > startAt ? dueAt : startAt };
+  const lastFreeAt = new Date(Date.parse(reservation.startAt) - 1).toISOString();
+  return { reservation, latestDueAt: dueAt !== null && dueAt > lastFreeAt ? dueAt : lastFreeAt };
+}
+
+export function isWithinLimit(
+  dueAt: string | null,
+  { latestDueAt, reservation }: DueDateLimit<ReservationWindow>,
+): boolean {
+  // Ranges are half-open, so a dueAt equal to startAt does not overlap.
+  return dueAt !== null && (dueAt <= latestDueAt || dueAt === reservation.startAt);
 }

@@ -5,7 +5,7 @@ import { assets, type AssetRow } from "../../db/schema/assets.ts";
 import { reservations } from "../../db/schema/reservations.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { canManageCustody } from "../../domain/action-rules.ts";
-import { findDueDateLimit } from "../../domain/due-dates.ts";
+import { findDueDateLimit, isWithinLimit } from "../../domain/due-dates.ts";
 import { ApiError, ForbiddenError, ValidationError } from "../../http/errors.ts";
 import { lockAsset } from "../assets/locks.ts";
 import { getAsset } from "../assets/queries.ts";
@@ -45,7 +45,7 @@ async function assertBeforeReservations(
       ),
     );
   const limit = findDueDateLimit(asset, assetReservations, now);
-  if (!limit || (dueAt !== null && dueAt <= limit.latestDueAt)) return;
+  if (!limit || isWithinLimit(dueAt, limit)) return;
 
   const { memberId, startAt } = limit.reservation;
   throw new ApiError(
