@@ -34,7 +34,7 @@ export function defineUsageTables({ orgId, startAt, endAt }: SummaryRange): SQL 
       where type = 'check_out'
     ),
     asset_usage as (
-      select id as asset_id, category, status, totals.asset_id is not null as was_used,
+      select id as asset_id, name, category, status, totals.asset_id is not null as was_used,
         coalesce(check_out_count, 0) as check_out_count, coalesce(days, 0) as days,
         greatest(days, service_days) as service_days
       from assets
@@ -64,7 +64,7 @@ export function selectCheckOutsByDay({ days }: SummaryRange): SQL {
 export const SELECT_ASSET_USAGE = sql`
   select asset_id as "assetId", check_out_count as "checkOutCount", days as "equipmentDays"
   from asset_usage where was_used or status <> 'retired'
-  order by days desc, asset_id`;
+  order by days desc, name, asset_id`;
 
 export const SELECT_MOST_USED_ASSETS = sql`
   select * from (${SELECT_ASSET_USAGE} limit ${MOST_USED_ASSET_COUNT}) as top_assets where "equipmentDays" > 0`;
