@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { useOpenConflictCount } from "@/hooks/use-conflicts";
 import { useMembers } from "@/hooks/use-members";
 import { formatNumber } from "@/libs/text";
 
@@ -28,13 +29,20 @@ function formatNonZeroCount(count: number | undefined): string | undefined {
 }
 
 export function AdminSections(): ReactNode {
+  const conflictCount = useOpenConflictCount();
   const memberCount = useMembers().filter(({ active }) => active).length;
 
   return (
     <>
       <ListGroup title="Needs attention">
         <AdminRow title="Repair queue" href="/admin/repairs" icon="wrench" color="orange" />
-        <AdminRow title="Conflicts" href="/admin/conflicts" icon="sync-alert" color="red" />
+        <AdminRow
+          title="Conflicts"
+          href="/admin/conflicts"
+          icon="sync-alert"
+          color="red"
+          value={formatNonZeroCount(conflictCount)}
+        />
       </ListGroup>
       <ListGroup title="Equipment">
         <AdminRow title="Summary" href="/admin/summary" icon="chart-bar" color="blue" />

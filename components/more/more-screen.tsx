@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { TabScreen } from "@/components/navigation/tab-screen";
+import { SyncRow } from "@/components/sync/sync-row";
 import { Avatar } from "@/components/ui/avatar";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -29,6 +30,7 @@ export function MoreScreen(): ReactNode {
         </ListGroup>
         {member.role === "admin" && <AdminSections />}
         <ListGroup title="This phone">
+          <SyncRow />
           <SignOutRow />
         </ListGroup>
       </ScreenScrollView>

@@ -1,7 +1,9 @@
+import { useRejectionToasts } from "@/hooks/use-rejection-toasts";
 import { useSessionLifecycle } from "@/hooks/use-session-lifecycle";
 
 /** The work that runs for as long as a session lasts, whichever screen is open. */
 export function SessionEffects(): null {
   useSessionLifecycle();
+  useRejectionToasts();
   return null;
 }
