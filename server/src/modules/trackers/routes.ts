@@ -78,13 +78,18 @@ export const trackerRoutes = [
     path: "/trackers/ping",
     summary: "Record a tracker's position, authenticated by the ingest key",
     access: "public",
+    authenticate: authenticateIngestKey,
     query: ingestKeyQuerySchema,
     body: pingBodySchema,
     status: 202,
-    async handle({ request, body }, dependencies) {
-      const { orgId } = await authenticateIngestKey(request, dependencies);
+    async handle({ auth, body }, dependencies) {
       const { deviceId, battery = null, ...fix } = body;
-      await recordPing(dependencies, orgId, { deviceId, at: fix.at, fix, batteryPct: battery });
+      await recordPing(dependencies, auth.orgId, {
+        deviceId,
+        at: fix.at,
+        fix,
+        batteryPct: battery,
+      });
     },
   }),
   defineRoute({
@@ -92,12 +97,11 @@ export const trackerRoutes = [
     path: "/trackers/traccar",
     summary: "Record a position that Traccar forwards, authenticated by the ingest key",
     access: "public",
+    authenticate: authenticateIngestKey,
     query: ingestKeyQuerySchema,
     body: traccarBodySchema,
     status: 202,
-    async handle({ request, body }, dependencies) {
-      const { orgId } = await authenticateIngestKey(request, dependencies);
-      await recordPing(dependencies, orgId, convertTraccarPosition(body));
-    },
+    handle: ({ auth, body }, dependencies) =>
+      recordPing(dependencies, auth.orgId, convertTraccarPosition(body)),
   }),
 ];

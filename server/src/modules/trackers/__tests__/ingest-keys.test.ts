@@ -13,6 +13,10 @@ it("answers 401 to a ping without a key", async () => {
   expect((await anonymous.post("/trackers/ping", buildPing())).status).toBe(401);
 });
 
+it("checks the key before the body", async () => {
+  expect((await postPing("unknown", { lat: 91 })).status).toBe(401);
+});
+
 it("does not accept an admin's access token as a key", async () => {
   const { admin } = await createTrackedOrganisation();
 
