@@ -1,0 +1,1 @@
+export { TrackerFormSheet as default } from "@/components/trackers/tracker-form-sheet";
