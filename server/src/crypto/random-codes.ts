@@ -8,6 +8,11 @@ export function generateCode(length: number): string {
   return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("");
 }
 
+/** Returns `groupCount` groups of four characters, such as "7K4M-2QXP". */
+export function generateGroupedCode(groupCount: number): string {
+  return Array.from({ length: groupCount }, () => generateCode(4)).join("-");
+}
+
 export function generateToken(): string {
   return randomBytes(32).toString("base64url");
 }

@@ -11,6 +11,8 @@ export const users = pgTable(
     /** Lower case. */
     email: text().notNull(),
     passwordHash: text().notNull(),
+    resetCodeHash: text(),
+    resetExpiresAt: isoTimestamp(),
     isDigestEnabled: boolean().notNull().default(true),
   },
   (table) => [

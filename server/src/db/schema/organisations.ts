@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { PLANS } from "../../domain/plans.ts";
 import { isoTimestamp, NOW } from "../columns.ts";
 
@@ -18,3 +18,10 @@ export const entityColumns = {
     .notNull()
     .references(() => organisations.id, { onDelete: "cascade" }),
 };
+
+/** The deleted organisations whose rows `purgeDeletedOrganisations` has yet to erase. */
+export const organisationDeletions = pgTable(
+  "organisation_deletions",
+  { orgId: entityColumns.orgId, requestedAt: isoTimestamp().notNull().default(NOW) },
+  (table) => [primaryKey({ columns: [table.orgId] })],
+);

@@ -17,3 +17,22 @@ export type SignupBody = z.output<typeof signupBodySchema>;
 
 export const loginBodySchema = z.object({ email: emailSchema, password: passwordSchema });
 export type LoginBody = z.output<typeof loginBodySchema>;
+
+export const passwordBodySchema = z.object({
+  password: passwordSchema.describe("The caller's current password."),
+});
+
+export const typedCodeSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .describe("Letter case, spaces and hyphens are ignored.");
+
+export const resetRequestBodySchema = z.object({ email: emailSchema });
+
+export const passwordResetBodySchema = z.object({
+  email: emailSchema,
+  resetCode: typedCodeSchema,
+  password: newPasswordSchema,
+});
+export type PasswordResetBody = z.output<typeof passwordResetBodySchema>;

@@ -1,17 +1,23 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { hashPassword, verifyPassword } from "../../crypto/passwords.ts";
-import { runInTransaction, type Executor } from "../../db/database.ts";
-import { getFirstRow } from "../../db/rows.ts";
+import { runInTransaction, type Database, type Executor } from "../../db/database.ts";
+import { getFirstRow, matchRow } from "../../db/rows.ts";
 import { members, users } from "../../db/schema/members.ts";
 import { organisations } from "../../db/schema/organisations.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/errors.ts";
+import type { MemberReference } from "../members/queries.ts";
 import type { Session } from "../sessions/schemas.ts";
 import { createSession } from "../sessions/service.ts";
-import { consumeAttempt, refundAttempt, type RateLimit } from "../throttling/rate-limits.ts";
+import {
+  consumeAttempt,
+  refundAttempt,
+  throttleAddress,
+  type RateLimit,
+} from "../throttling/rate-limits.ts";
 import type { LoginBody, SignupBody } from "./schemas.ts";
 
-const LOGIN_FAILURES_PER_ACCOUNT: RateLimit = {
+export const LOGIN_FAILURES_PER_ACCOUNT: RateLimit = {
   name: "login_account",
   maxAttempts: 10,
   windowSeconds: 900,
@@ -20,6 +26,11 @@ const LOGIN_FAILURES_PER_ACCOUNT: RateLimit = {
 const LOGIN_FAILURES_PER_ADDRESS: RateLimit = {
   name: "login_address",
   maxAttempts: 300,
+  windowSeconds: 900,
+};
+const PASSWORD_FAILURES_PER_MEMBER: RateLimit = {
+  name: "password_member",
+  maxAttempts: 10,
   windowSeconds: 900,
 };
 
@@ -40,7 +51,12 @@ export async function createUser(
   return row.id;
 }
 
-export async function signUp({ db, config }: Dependencies, body: SignupBody): Promise<Session> {
+export async function signUp(
+  { db, config }: Dependencies,
+  body: SignupBody,
+  ipAddress?: string,
+): Promise<Session> {
+  await throttleAddress(db, "signup", ipAddress);
   const { orgName, displayName, email, timeZone = "UTC" } = body;
   const passwordHash = await hashPassword(body.password);
 
@@ -84,6 +100,25 @@ export async function verifyCredentials(
   await refundAttempt(db, LOGIN_FAILURES_PER_ACCOUNT, email);
   await refundAttempt(db, LOGIN_FAILURES_PER_ADDRESS, ipAddress);
   return account.member;
+}
+
+/** Checks a signed-in member's password before a sensitive change, and returns their user. */
+export async function reauthenticateUser(
+  db: Database,
+  { orgId, memberId }: MemberReference,
+  password: string,
+): Promise<typeof users.$inferSelect> {
+  await consumeAttempt(db, PASSWORD_FAILURES_PER_MEMBER, memberId);
+  const [account] = await db
+    .select({ user: users })
+    .from(members)
+    .innerJoin(users, and(eq(users.orgId, members.orgId), eq(users.id, members.authUserId)))
+    .where(matchRow(members, orgId, memberId));
+  if (!account || !(await verifyPassword(account.user.passwordHash, password)))
+    throw new ApiError(403, "wrong_password", "password is incorrect", { field: "password" });
+
+  await refundAttempt(db, PASSWORD_FAILURES_PER_MEMBER, memberId);
+  return account.user;
 }
 
 export async function logIn(

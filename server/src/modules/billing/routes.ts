@@ -1,8 +1,9 @@
 import { defineRoute } from "../../http/route.ts";
 import { organisationSchema } from "../organisations/schemas.ts";
+import { updateOrganisation } from "../organisations/service.ts";
 import { getBearerToken } from "../sessions/auth.ts";
 import { billingStatusSchema, planBodySchema } from "./schemas.ts";
-import { assertBillingSecret, getBillingStatus, recordPlan } from "./service.ts";
+import { assertBillingSecret, getBillingStatus } from "./service.ts";
 
 export const billingRoutes = [
   defineRoute({
@@ -21,9 +22,9 @@ export const billingRoutes = [
     isEnabled: (config) => config.BILLING_SECRET !== undefined,
     body: planBodySchema,
     response: organisationSchema,
-    handle: ({ body, request }, dependencies) => {
+    handle: ({ body: { orgId, ...fields }, request }, dependencies) => {
       assertBillingSecret(dependencies.config, getBearerToken(request));
-      return recordPlan(dependencies, body);
+      return updateOrganisation(dependencies, orgId, fields);
     },
   }),
 ];

@@ -17,4 +17,3 @@ export const planBodySchema = z.object({
   plan: z.enum(PLANS),
   billingCustomerId: createOptionalTextSchema(FIELD_LIMITS.name),
 });
-export type PlanBody = z.output<typeof planBodySchema>;

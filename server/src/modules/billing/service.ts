@@ -1,12 +1,9 @@
-import { eq } from "drizzle-orm";
 import type { Config } from "../../config.ts";
 import { hashToken } from "../../crypto/random-codes.ts";
-import { organisations } from "../../db/schema/organisations.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/errors.ts";
 import { getOrganisation } from "../organisations/queries.ts";
-import type { Organisation } from "../organisations/schemas.ts";
-import type { BillingStatus, PlanBody } from "./schemas.ts";
+import type { BillingStatus } from "./schemas.ts";
 
 export function assertBillingSecret({ BILLING_SECRET }: Config, token = ""): void {
   // Comparing hashes keeps the comparison's duration from revealing a prefix of the secret.
@@ -20,14 +17,4 @@ export async function getBillingStatus(
 ): Promise<BillingStatus> {
   const { plan } = await getOrganisation(db, orgId);
   return { orgId, plan, checkoutUrl: config.CHECKOUT_URL ?? null };
-}
-
-export async function recordPlan(
-  { db, changes }: Dependencies,
-  { orgId, ...fields }: PlanBody,
-): Promise<Organisation> {
-  await db.update(organisations).set(fields).where(eq(organisations.id, orgId));
-  const organisation = await getOrganisation(db, orgId);
-  changes.publish(orgId, ["organisation"]);
-  return organisation;
 }

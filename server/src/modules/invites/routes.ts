@@ -1,9 +1,35 @@
 import { defineRoute } from "../../http/route.ts";
+import { createListSchema, idParamsSchema } from "../../http/schemas.ts";
 import { sessionSchema } from "../sessions/schemas.ts";
-import { inviteBodySchema, issuedInviteSchema, joinBodySchema } from "./schemas.ts";
-import { acceptInvite, createInvite } from "./service.ts";
+import { acceptInvite } from "./acceptance.ts";
+import {
+  inviteBatchBodySchema,
+  inviteBatchSchema,
+  inviteBodySchema,
+  inviteSchema,
+  issuedInviteSchema,
+  joinBodySchema,
+} from "./schemas.ts";
+import {
+  createInvite,
+  createInviteBatch,
+  listInvites,
+  resendInvite,
+  revokeInvite,
+} from "./service.ts";
 
 export const inviteRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/invites",
+    summary: "List the invites that have not been accepted",
+    access: ["admin"],
+    response: createListSchema(inviteSchema),
+    handle: async ({ auth }, { db }) => ({
+      items: await listInvites(db, auth.orgId),
+      cursor: null,
+    }),
+  }),
   defineRoute({
     method: "post",
     path: "/invites",
@@ -12,7 +38,34 @@ export const inviteRoutes = [
     body: inviteBodySchema,
     status: 201,
     response: issuedInviteSchema,
-    handle: ({ auth, body }, dependencies) => createInvite(dependencies, auth.orgId, body),
+    handle: ({ auth, body }, dependencies) => createInvite(dependencies, auth, body),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/invites/batch",
+    summary: "Invite several people by email",
+    access: ["admin"],
+    body: inviteBatchBodySchema,
+    status: 201,
+    response: inviteBatchSchema,
+    handle: ({ auth, body }, dependencies) => createInviteBatch(dependencies, auth, body),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/invites/:id/resend",
+    summary: "Email a new code, which replaces the invite's previous one",
+    access: ["admin"],
+    params: idParamsSchema,
+    response: issuedInviteSchema,
+    handle: ({ auth, params }, dependencies) => resendInvite(dependencies, auth, params.id),
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/invites/:id",
+    summary: "Revoke an invite",
+    access: ["admin"],
+    params: idParamsSchema,
+    handle: ({ auth, params }, dependencies) => revokeInvite(dependencies, auth.orgId, params.id),
   }),
   defineRoute({
     method: "post",
@@ -22,6 +75,6 @@ export const inviteRoutes = [
     body: joinBodySchema,
     status: 201,
     response: sessionSchema,
-    handle: ({ body }, dependencies) => acceptInvite(dependencies, body),
+    handle: ({ body, request }, dependencies) => acceptInvite(dependencies, body, request.ip),
   }),
 ];

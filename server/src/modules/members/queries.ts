@@ -36,6 +36,10 @@ export async function getMember(db: Executor, orgId: string, memberId: string): 
   return member;
 }
 
+export function listAdmins(db: Executor, orgId: string): Promise<Member[]> {
+  return selectMembers(db, orgId, eq(members.role, "admin"));
+}
+
 export async function assertActiveMember(
   db: Executor,
   orgId: string,

@@ -49,6 +49,6 @@ export const memberRoutes = [
     body: memberChangesSchema,
     response: memberSchema,
     handle: ({ auth, params, body }, dependencies) =>
-      updateMember(dependencies, auth.orgId, params.id, body),
+      updateMember(dependencies, { orgId: auth.orgId, memberId: params.id }, body),
   }),
 ];

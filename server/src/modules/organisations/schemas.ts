@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { PLANS } from "../../domain/plans.ts";
-import { idSchema, timestampSchema } from "../../http/schemas.ts";
+import { idSchema, nameSchema, timestampSchema } from "../../http/schemas.ts";
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -30,3 +30,16 @@ export const organisationSchema = z
   })
   .meta({ id: "Organisation" });
 export type Organisation = z.output<typeof organisationSchema>;
+
+export const organisationChangesSchema = z
+  .object({ name: nameSchema, timeZone: timeZoneSchema })
+  .partial();
+export type OrganisationChanges = z.output<typeof organisationChangesSchema>;
+
+export const namedTimeZoneSchema = z
+  .object({
+    id: z.string().describe("Such as America/Toronto."),
+    name: z.string().describe("Such as Eastern Time."),
+  })
+  .meta({ id: "TimeZone" });
+export type TimeZone = z.output<typeof namedTimeZoneSchema>;

@@ -26,14 +26,15 @@ function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
   });
 }
 
-/** Counts one attempt by `subject`, and throws a `RateLimitError` when that passes the limit. */
+/** Counts attempts by `subject`, and throws a `RateLimitError` when that passes the limit. */
 export async function consumeAttempt(
   db: Database,
   limit: RateLimit,
   subject: string,
+  attemptCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(db, limit).consume(hashToken(subject));
+    await createLimiter(db, limit).consume(hashToken(subject), attemptCount);
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes)
       throw new RateLimitError(Math.ceil(rejection.msBeforeNext / 1000));
@@ -47,6 +48,20 @@ export async function refundAttempt(
   subject: string,
 ): Promise<void> {
   await createLimiter(db, limit).reward(hashToken(subject));
+}
+
+export async function clearAttempts(
+  db: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(db, limit).delete(hashToken(subject));
+}
+
+/** For a public route that hashes a password or sends email. It is loose: a whole crew shares one address. */
+export function throttleAddress(db: Database, routeName: string, ipAddress = ""): Promise<void> {
+  const limit = { name: `${routeName}_address`, maxAttempts: 500, windowSeconds: 900 };
+  return consumeAttempt(db, limit, ipAddress);
 }
 
 export async function pruneRateLimits({ db }: Dependencies, now: Date): Promise<void> {
