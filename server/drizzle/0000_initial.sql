@@ -89,10 +89,12 @@ CREATE TABLE "invites" (
 	"email" text NOT NULL,
 	"role" text NOT NULL,
 	"member_id" uuid,
+	"inviter_id" uuid NOT NULL,
 	"code_hash" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invites_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "invites_email_key" UNIQUE("org_id","email"),
 	CONSTRAINT "invites_code_key" UNIQUE("code_hash")
 );
 --> statement-breakpoint
@@ -127,9 +129,17 @@ CREATE TABLE "users" (
 	"org_id" uuid NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text NOT NULL,
+	"reset_code_hash" text,
+	"reset_expires_at" timestamp (3) with time zone,
 	"is_digest_enabled" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "users_org_id_id_pk" PRIMARY KEY("org_id","id"),
 	CONSTRAINT "users_email_key" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "organisation_deletions" (
+	"org_id" uuid NOT NULL,
+	"requested_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "organisation_deletions_org_id_pk" PRIMARY KEY("org_id")
 );
 --> statement-breakpoint
 CREATE TABLE "organisations" (
@@ -273,10 +283,12 @@ ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_org_id_organisations_id_
 ALTER TABLE "email_outbox" ADD CONSTRAINT "email_outbox_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_fk" FOREIGN KEY ("org_id","inviter_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_fk" FOREIGN KEY ("org_id","auth_user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organisation_deletions" ADD CONSTRAINT "organisation_deletions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_asset_fk" FOREIGN KEY ("org_id","asset_id") REFERENCES "public"."assets"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "overdue_reminders" ADD CONSTRAINT "overdue_reminders_member_fk" FOREIGN KEY ("org_id","member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -19,12 +19,12 @@ export const billingRoutes = [
     path: "/billing/plan",
     summary: "Record an organisation's plan, with BILLING_SECRET as the Bearer token",
     access: "public",
+    authenticate: async (request, { config }) =>
+      assertBillingSecret(config, getBearerToken(request)),
     isEnabled: (config) => config.BILLING_SECRET !== undefined,
     body: planBodySchema,
     response: organisationSchema,
-    handle: ({ body: { orgId, ...fields }, request }, dependencies) => {
-      assertBillingSecret(dependencies.config, getBearerToken(request));
-      return updateOrganisation(dependencies, orgId, fields);
-    },
+    handle: ({ body: { orgId, ...fields } }, dependencies) =>
+      updateOrganisation(dependencies, orgId, fields),
   }),
 ];

@@ -5,6 +5,7 @@ import { invites } from "../../db/schema/invites.ts";
 import { members, users } from "../../db/schema/members.ts";
 import { organisationDeletions, organisations } from "../../db/schema/organisations.ts";
 import { sessions } from "../../db/schema/sessions.ts";
+import { ingestKeys } from "../../db/schema/trackers.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { isLastAdmin } from "../../domain/accounts.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -48,7 +49,7 @@ export async function deleteOrganisation(
       .update(members)
       .set({ active: false, authUserId: null })
       .where(eq(members.orgId, orgId));
-    for (const table of [sessions, invites, users, emailOutbox])
+    for (const table of [sessions, ingestKeys, invites, users, emailOutbox])
       await tx.delete(table).where(eq(table.orgId, orgId));
   });
   changes.publish(orgId, ["sessions"]);
