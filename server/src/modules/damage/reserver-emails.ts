@@ -1,60 +1,49 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, inArray, ne } from "drizzle-orm";
 import { NOW } from "../../db/columns.ts";
 import type { Executor } from "../../db/database.ts";
 import type { AssetRow } from "../../db/schema/assets.ts";
 import type { DamageReportRow } from "../../db/schema/damage-reports.ts";
-import { members, users } from "../../db/schema/members.ts";
+import { members } from "../../db/schema/members.ts";
 import { reservations } from "../../db/schema/reservations.ts";
+import { formatTimeRange } from "../emails/formatting.ts";
 import { enqueueEmail } from "../emails/outbox.ts";
-import { getOrganisation } from "../organisations/queries.ts";
-
-/** Returns the earliest unfinished reservation of each member who has an email address. */
-function listUpcomingReservations(tx: Executor, asset: AssetRow) {
-  return tx
-    .selectDistinctOn([reservations.memberId], {
-      memberId: reservations.memberId,
-      email: users.email,
-      startAt: reservations.startAt,
-      endAt: reservations.endAt,
-    })
-    .from(reservations)
-    .innerJoin(members, and(eq(members.orgId, asset.orgId), eq(members.id, reservations.memberId)))
-    .innerJoin(users, and(eq(users.orgId, asset.orgId), eq(users.id, members.authUserId)))
-    .where(
-      and(
-        eq(reservations.orgId, asset.orgId),
-        eq(reservations.assetId, asset.id),
-        eq(reservations.status, "active"),
-        gt(reservations.endAt, NOW),
-      ),
-    )
-    .orderBy(reservations.memberId, reservations.startAt);
-}
+import { listRecipients } from "../reminders/recipients.ts";
+import { selectReservations } from "../reservations/queries.ts";
 
 /** Warns everyone but the reporter who has reserved `asset` for now or later. */
 export async function enqueueReserverEmails(
   tx: Executor,
-  asset: AssetRow,
+  { id: assetId, orgId, name }: AssetRow,
   report: DamageReportRow,
 ): Promise<void> {
-  const { timeZone } = await getOrganisation(tx, asset.orgId);
-  const dateFormat = new Intl.DateTimeFormat("en-GB", { dateStyle: "full", timeZone });
+  const upcomingReservations = await selectReservations(
+    tx,
+    orgId,
+    and(
+      eq(reservations.assetId, assetId),
+      eq(reservations.status, "active"),
+      gt(reservations.endAt, NOW),
+      ne(reservations.memberId, report.reporterId),
+    ),
+  );
+  const memberIds = upcomingReservations.map(({ memberId }) => memberId);
+  const isReserver = and(eq(members.orgId, orgId), inArray(members.id, memberIds));
 
-  for (const reservation of await listUpcomingReservations(tx, asset)) {
-    if (reservation.memberId === report.reporterId) continue;
+  for (const { memberId, email, timeZone } of await listRecipients(tx, isReserver)) {
+    const timeRanges = upcomingReservations
+      .filter((reservation) => reservation.memberId === memberId)
+      .map((reservation) => formatTimeRange(reservation, timeZone));
     await enqueueEmail(tx, {
-      orgId: asset.orgId,
-      deduplicationKey: `damage:${report.id}:${reservation.memberId}`,
-      recipient: reservation.email,
-      subject: `${asset.name} is damaged and may not be ready for you`,
+      orgId,
+      deduplicationKey: `damage:${report.id}:${memberId}`,
+      recipient: email,
+      subject: `${name} is damaged and may not be ready for you`,
       heading: "Equipment you reserved is damaged",
       paragraphs: [
-        `${asset.name} cannot be checked out until it is repaired. Your reservation stays. Ask an admin whether it will be ready, or reserve something else in Pegboard.`,
+        `It cannot be checked out until it is repaired. You still have it reserved for ${timeRanges.join("; ")}.`,
+        "Ask an admin whether it will be ready, or reserve something else in Pegboard.",
       ],
-      items: [
-        { title: "Damage", detail: report.description || "No description" },
-        { title: "Your reservation", detail: dateFormat.format(new Date(reservation.startAt)) },
-      ],
+      items: [{ title: name, detail: report.description || "No description", chip: "Damaged" }],
     });
   }
 }

@@ -55,5 +55,10 @@ export const updateReportBodySchema = z
 export type UpdateReportBody = z.output<typeof updateReportBodySchema>;
 
 export const reportPhotoParamsSchema = idParamsSchema.extend({
-  index: z.enum(Array.from({ length: MAX_DAMAGE_PHOTO_COUNT }, (_, index) => String(index))),
+  index: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_DAMAGE_PHOTO_COUNT - 1)
+    .meta({ type: "integer", param: { required: true } }),
 });

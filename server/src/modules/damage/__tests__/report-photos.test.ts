@@ -41,7 +41,7 @@ it("stores one photo when an upload is repeated concurrently", async () => {
 it("rejects a sixth photo", async () => {
   const response = await putReportPhoto(5);
 
-  expect(response.body.message).toBe("index must be one of 0, 1, 2, 3, 4");
+  expect(response.body.message).toBe("index value 5 exceeds maximum 4");
 });
 
 it("rejects a photo from anyone but the reporter", async () => {
