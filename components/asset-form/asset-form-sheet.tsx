@@ -1,49 +1,19 @@
-import { FIELD_LIMITS } from "@domain/limits";
-import { CODE_FORMATS, type CodeFormat } from "@domain/tag-codes";
+import type { CodeFormat } from "@domain/tag-codes";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { z } from "zod";
+import { useWatch } from "react-hook-form";
 import { AssetLoadingState } from "@/components/assets/asset-list-states";
+import { PhotoField } from "@/components/photos/photo-field";
 import { FormTextField } from "@/components/ui/form-fields";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { SheetScreen } from "@/components/ui/screen";
-import { useApiForm } from "@/hooks/use-api-form";
+import { useAssetForm } from "@/hooks/use-asset-form";
 import { useAsset } from "@/hooks/use-assets";
-import { useSessionRuntime } from "@/hooks/use-runtime";
-import type { ErrorMessages } from "@/libs/api/error-messages";
+import { usePhotoPicker } from "@/hooks/use-photo-picker";
 import type { Asset } from "@/libs/api/types";
-import { showSuccess } from "@/libs/feedback";
-import { createNameSchema, createTextSchema } from "@/libs/forms/field-schemas";
 import type { ScannedCode } from "@/libs/scan/scanned-code";
 import { CategoryField } from "./category-field";
 import { TagField } from "./tag-field";
-
-const schema = z.object({
-  name: createNameSchema("Give the asset a name"),
-  category: createTextSchema("Categories", FIELD_LIMITS.category),
-  tagCode: createTextSchema("Tags", FIELD_LIMITS.tagCode),
-  codeFormat: z.enum(CODE_FORMATS),
-  serial: createTextSchema("Serial numbers", FIELD_LIMITS.serial),
-  notes: createTextSchema("Notes", FIELD_LIMITS.notes),
-});
-export type AssetFormValues = z.output<typeof schema>;
-
-const errorMessages: ErrorMessages = {
-  duplicate_tag: ({ assetName }) => `This tag is already on ${assetName}.`,
-};
-
-function getDefaultValues(asset: Asset | undefined, scannedCode: ScannedCode): AssetFormValues {
-  if (!asset) return { name: "", category: "", serial: "", notes: "", ...scannedCode };
-  const { name, category, tagCode, codeFormat } = asset;
-  return {
-    name,
-    category,
-    tagCode,
-    codeFormat,
-    serial: asset.serial ?? "",
-    notes: asset.notes ?? "",
-  };
-}
 
 function AssetForm({
   asset,
@@ -52,22 +22,16 @@ function AssetForm({
   asset: Asset | undefined;
   scannedCode: ScannedCode;
 }): ReactNode {
-  const { api, cache } = useSessionRuntime();
-  const form = useApiForm({
-    schema,
-    errorMessages,
-    defaultValues: getDefaultValues(asset, scannedCode),
-    async onSubmit(body) {
-      const savedAsset = asset
-        ? await api.patch("/assets/{id}", { path: { id: asset.id }, body })
-        : await api.post("/assets", { body });
-      cache.upsertAsset(savedAsset);
-      showSuccess(`${savedAsset.name} ${asset ? "saved" : "added"}`);
-    },
-  });
+  const form = useAssetForm(asset, scannedCode);
+  const photoUrl = useWatch({ control: form.control, name: "photoUrl" });
+  const setPhotoUrl = (url: string | null): void =>
+    form.setValue("photoUrl", url, { shouldDirty: true });
+  const picker = usePhotoPicker(1, ([uri = null]) => setPhotoUrl(uri));
+  // Saving while a photo is being resized would leave that photo out.
+  const isSubmitting = form.isSubmitting || picker.activeSource !== null;
 
   return (
-    <FormSheet title={asset ? "Edit asset" : "New asset"} form={form}>
+    <FormSheet title={asset ? "Edit asset" : "New asset"} form={{ ...form, isSubmitting }}>
       <FormTextField
         control={form.control}
         name="name"
@@ -78,6 +42,12 @@ function AssetForm({
         onSubmitEditing={() => form.setFocus("category")}
       />
       <CategoryField form={form} />
+      <PhotoField
+        label="Photo"
+        photoUrls={photoUrl ? [photoUrl] : []}
+        picker={picker}
+        onRemove={() => setPhotoUrl(null)}
+      />
       <TagField form={form} />
       <FormTextField
         control={form.control}

@@ -4,9 +4,9 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { Column } from "@/components/ui/layout";
 import { Pill, PillRow } from "@/components/ui/pill";
 import type { ApiForm } from "@/hooks/use-api-form";
+import type { AssetFormValues } from "@/hooks/use-asset-form";
 import { useCategories } from "@/hooks/use-assets";
 import { normalizeSearchText } from "@/libs/text";
-import type { AssetFormValues } from "./asset-form-sheet";
 
 const MAX_SUGGESTION_COUNT = 12;
 

@@ -6,8 +6,8 @@ import { FormTextField } from "@/components/ui/form-fields";
 import { IconButton } from "@/components/ui/icon-button";
 import { Column } from "@/components/ui/layout";
 import type { ApiForm } from "@/hooks/use-api-form";
+import type { AssetFormValues } from "@/hooks/use-asset-form";
 import type { ScannedCode } from "@/libs/scan/scanned-code";
-import type { AssetFormValues } from "./asset-form-sheet";
 
 export function TagField({ form }: { form: ApiForm<AssetFormValues> }): ReactNode {
   const [isScanning, setIsScanning] = useState(false);

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { IconTile } from "@/components/ui/icon-tile";
+import { PhotoTile } from "@/components/photos/photo-tile";
 import type { Asset } from "@/libs/api/types";
 import { getAssetIcon } from "@/libs/assets/asset-icons";
 import type { Tone } from "@/libs/theme";
 
+/** The asset's photo, else an icon for its category. */
 export function AssetThumbnail({
   asset,
   size = 40,
@@ -13,5 +14,5 @@ export function AssetThumbnail({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  return <IconTile icon={getAssetIcon(asset)} size={size} tone={tone} />;
+  return <PhotoTile photoUrl={asset.photoUrl} icon={getAssetIcon(asset)} size={size} tone={tone} />;
 }
