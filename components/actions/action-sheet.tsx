@@ -1,5 +1,8 @@
+import { isOutOfService } from "@domain/damage";
 import type { ActionType } from "@domain/transactions";
 import { useState, type ReactNode } from "react";
+import { DamageReportForm } from "@/components/damage/damage-report-form";
+import { LatestDamageReport } from "@/components/damage/latest-damage-report";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { useAssetRules } from "@/hooks/use-asset-rules";
@@ -31,17 +34,23 @@ export function ActionSheet({
   // Held in state, so that a pushed change cannot turn "Check out" into "Check in" just before a tap.
   const [selectedType, setSelectedType] = useState(initialType ?? custodyType);
   const formType = allowedTypes.find((type) => type === selectedType);
-  const otherTypes = allowedTypes.filter((type) => type !== formType && type !== "damage");
+  const otherTypes = allowedTypes.filter((type) => type !== formType);
 
   return (
     <>
       <AssetSummary asset={asset} />
-      {asset.holderId !== null && <HolderSummary asset={asset} />}
-      {!custodyType && <BlockedNotice asset={asset} />}
+      {formType !== "damage" && (
+        <>
+          {asset.holderId !== null && <HolderSummary asset={asset} />}
+          {!custodyType && <BlockedNotice asset={asset} />}
+          {isOutOfService(asset) && <LatestDamageReport asset={asset} />}
+        </>
+      )}
 
       {formType === "check_out" && <CheckOutForm asset={asset} actions={actions} />}
       {formType === "check_in" && <CheckInForm asset={asset} actions={actions} />}
       {formType === "handoff" && <HandoffForm asset={asset} actions={actions} />}
+      {formType === "damage" && <DamageReportForm asset={asset} actions={actions} />}
 
       <Row>
         {otherTypes.map((type) => (

@@ -1,0 +1,1 @@
+export { RepairQueueScreen as default } from "@/components/repairs/repair-queue-screen";
