@@ -1,16 +1,21 @@
-import { getDayEnd } from "@domain/calendar-dates";
-import { limitDueAt } from "@domain/reservations";
+import { findRejection } from "@domain/action-rules";
+import { canManageReservation } from "@domain/reservations";
 import { useRef } from "react";
 import { createActionDraft, type ActionFields } from "@/libs/actions/action-drafts";
 import { describeCompletedAction } from "@/libs/actions/action-messages";
-import type { Asset, Member } from "@/libs/api/types";
+import type { Asset, Member, Reservation } from "@/libs/api/types";
 import { showError, showSuccess } from "@/libs/feedback";
+import { formatShortName } from "@/libs/member-names";
+import { getDueAt } from "@/libs/reservations/due-dates";
 import type { ActionDraft } from "@/libs/sync/queued-action";
 import { useAssetRules } from "./use-asset-rules";
+import { useAssetsById } from "./use-assets";
 import type { CheckOutTerms } from "./use-check-out-terms";
-import { useCurrentMember, useOrganisation } from "./use-identity";
+import { useDateFormatter } from "./use-clock";
+import { useCurrentMember } from "./use-identity";
 import { useLocationFix } from "./use-location-fix";
 import { useMembersById } from "./use-members";
+import { useReservationCancellation } from "./use-reservation-cancellation";
 import { useSessionRuntime } from "./use-runtime";
 import { useIsOnline } from "./use-sync-status";
 
@@ -33,9 +38,11 @@ interface AssetActionsOptions {
 export function useAssetActions({ shouldLocate, onSaved }: AssetActionsOptions): AssetActions {
   const { sender } = useSessionRuntime();
   const actor = useCurrentMember();
-  const { timeZone } = useOrganisation();
+  const formatter = useDateFormatter();
+  const assetsById = useAssetsById();
   const membersById = useMembersById();
-  const { getNextReservation } = useAssetRules();
+  const { getCurrentReservation, listReservations } = useAssetRules();
+  const { offerRelease } = useReservationCancellation();
   const isOnline = useIsOnline();
   const locationFix = useLocationFix(shouldLocate);
   // State would update too late to stop the second tap of a double tap.
@@ -45,6 +52,24 @@ export function useAssetActions({ shouldLocate, onSaved }: AssetActionsOptions):
     createActionDraft(asset, actor.id, fields);
   const findOtherMember = (memberId: string): Member | undefined =>
     memberId === actor.id ? undefined : membersById.get(memberId);
+
+  /** Returns the holder's reservation that a check-in leaves unfinished, if the actor can release it. */
+  function findReleasableReservation({ request }: ActionDraft): Reservation | undefined {
+    const asset = assetsById.get(request.assetId);
+    const reservation = asset && getCurrentReservation(asset);
+    if (request.type !== "check_in" || !reservation) return undefined;
+    const isReleasable =
+      reservation.memberId === asset.holderId && canManageReservation(reservation, actor);
+    return isReleasable ? reservation : undefined;
+  }
+
+  function isHandoffBlocked(asset: Asset, toMemberId: string): boolean {
+    const context = { asset, actor, reservation: getCurrentReservation(asset) };
+    return (
+      findRejection(context, { type: "handoff", toMemberId, at: formatter.now }) ===
+      "asset_reserved"
+    );
+  }
 
   async function submitDrafts(drafts: ActionDraft[], successMessage: string): Promise<boolean> {
     if (isSavingRef.current) return false;
@@ -62,6 +87,10 @@ export function useAssetActions({ shouldLocate, onSaved }: AssetActionsOptions):
     }
     showSuccess(successMessage, isOnline ? undefined : "Saved on this phone until you reconnect");
     onSaved(drafts.map(({ request }) => request.assetId));
+
+    // Releasing needs a connection. Offline, the Reservations tab offers it later.
+    const releasable = drafts.flatMap((draft) => findReleasableReservation(draft) ?? []);
+    if (isOnline && releasable.length > 0) void offerRelease(releasable);
     return true;
   }
 
@@ -69,9 +98,8 @@ export function useAssetActions({ shouldLocate, onSaved }: AssetActionsOptions):
     createDraft,
     submitDrafts,
     checkOut(assets, { memberId, jobNumber, dueDate, notes }) {
-      const requestedDueAt = dueDate && getDayEnd(dueDate, timeZone);
       const drafts = assets.map((asset) => {
-        const dueAt = limitDueAt(requestedDueAt, getNextReservation(asset, memberId));
+        const dueAt = getDueAt({ dueDate, memberId }, listReservations(asset), formatter);
         return createDraft(asset, {
           type: "check_out",
           toMemberId: memberId,
@@ -89,8 +117,17 @@ export function useAssetActions({ shouldLocate, onSaved }: AssetActionsOptions):
       const drafts = assets.map((asset) => createDraft(asset, { type: "check_in", notes }));
       return submitDrafts(drafts, describeCompletedAction("check_in", assets));
     },
-    handOff(assets, toMemberId) {
+    async handOff(assets, toMemberId) {
       const movedAssets = assets.filter(({ holderId }) => holderId !== toMemberId);
+      const blockedAsset = movedAssets.find((asset) => isHandoffBlocked(asset, toMemberId));
+      if (blockedAsset) {
+        const reserver = membersById.get(getCurrentReservation(blockedAsset)?.memberId ?? "");
+        showError(
+          `${blockedAsset.name} is reserved`,
+          `Right now, only ${formatShortName(reserver)} can take it.`,
+        );
+        return false;
+      }
       const drafts = movedAssets.map((asset) =>
         createDraft(asset, { type: "handoff", toMemberId }),
       );

@@ -13,15 +13,20 @@ import { nowAtom } from "./use-clock";
 export interface AssetRules {
   getStatus: (asset: Asset) => EffectiveStatus;
   listActions: (asset: Asset, actor: Actor) => ActionType[];
+  /** The asset's active reservations that have not ended, earliest first. */
+  listReservations: (asset: Asset) => Reservation[];
   getCurrentReservation: (asset: Asset) => Reservation | undefined;
   /** The next reservation of anyone but `memberId`. */
   getNextReservation: (asset: Asset, memberId: string | null) => Reservation | undefined;
 }
 
 const reservationItemsAtom = atom((get) => get(syncedReservationsAtom).items);
-export const reservationsByAssetIdAtom = atom((get) =>
-  groupItems(get(reservationItemsAtom) ?? [], ({ assetId }) => assetId),
-);
+export const reservationsByAssetIdAtom = atom((get) => {
+  const activeReservations = (get(reservationItemsAtom) ?? [])
+    .filter(({ status }) => status === "active")
+    .sort((first, second) => (first.startAt < second.startAt ? -1 : 1));
+  return groupItems(activeReservations, ({ assetId }) => assetId);
+});
 
 const assetRulesAtom = atom((get): AssetRules => {
   const now = get(nowAtom);
@@ -34,6 +39,8 @@ const assetRulesAtom = atom((get): AssetRules => {
 
   return {
     getCurrentReservation,
+    listReservations: (asset) =>
+      reservationsByAssetId.get(asset.id)?.filter(({ endAt }) => endAt > now) ?? [],
     getNextReservation: (asset, memberId) =>
       findNextReservation(reservationsByAssetId.get(asset.id) ?? [], now, memberId),
     getStatus: (asset) => getEffectiveStatus(asset, getCurrentReservation(asset), now),

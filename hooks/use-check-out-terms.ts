@@ -25,12 +25,12 @@ export interface CheckOutTermsState {
 
 const lastChoiceAtom = createStoredAtom<LastChoice | null>("last-check-out.v1", null);
 
-/** The state of a check-out form. It starts from the member's last job number and due date of today. */
-export function useCheckOutTerms(): CheckOutTermsState {
+/** The state of a check-out form. `initialTerms` override the member's last choices of today. */
+export function useCheckOutTerms(initialTerms: Partial<CheckOutTerms> = {}): CheckOutTermsState {
   const { id: actorId } = useCurrentMember();
   const { today } = useDateFormatter();
   const [lastChoice, setLastChoice] = useAtom(lastChoiceAtom);
-  const [edits, setEdits] = useState<Partial<CheckOutTerms>>({});
+  const [edits, setEdits] = useState(initialTerms);
 
   const hasChoiceFromToday = lastChoice?.actorId === actorId && lastChoice.date === today;
   const { jobNumber, dueDate } = hasChoiceFromToday

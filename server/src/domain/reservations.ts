@@ -41,7 +41,8 @@ export function getRangeDays(
     from,
     to,
     hasStartTime: getCalendarDate(Date.parse(startAt) - 1, timeZone) === from,
-    hasEndTime: getCalendarDate(endAt, timeZone) === to,
+    // A whole-day `dueAt` falls in the last second of its day.
+    hasEndTime: getCalendarDate(Date.parse(endAt) + 1000, timeZone) === to,
   };
 }
 

@@ -7,6 +7,7 @@ import { enqueueReservationReminders } from "../modules/reminders/reservation-re
 import { closeEndedReservations } from "../modules/reservations/closing.ts";
 import { pruneSessions } from "../modules/sessions/service.ts";
 import { pruneRateLimits } from "../modules/throttling/rate-limits.ts";
+import { pruneTrackerPings } from "../modules/trackers/pings.ts";
 
 const EVERY_5_SECONDS = "*/5 * * * * *";
 const EVERY_MINUTE = "* * * * *";
@@ -25,6 +26,7 @@ export const SCHEDULE: { job: Job; cronPattern: string }[] = [
   { job: pruneOutbox, cronPattern: EVERY_HOUR },
   { job: pruneSessions, cronPattern: EVERY_HOUR },
   { job: pruneRateLimits, cronPattern: EVERY_HOUR },
+  { job: pruneTrackerPings, cronPattern: EVERY_HOUR },
 ];
 
 /** Logs a failure instead of throwing it, and returns whether the job succeeded. */

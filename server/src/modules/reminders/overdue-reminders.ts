@@ -5,7 +5,7 @@ import { members } from "../../db/schema/members.ts";
 import { overdueReminders } from "../../db/schema/overdue-reminders.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { isOverdue } from "../../domain/asset-status.ts";
-import { MAX_BATCH_SIZE } from "../../domain/limits.ts";
+import { splitIntoBatches } from "../../domain/batches.ts";
 import { formatEndTime, summarizeNames } from "../emails/formatting.ts";
 import { enqueueReminder } from "../emails/outbox.ts";
 import type { Reminder } from "./composition.ts";
@@ -63,10 +63,10 @@ function matchAwaitingReminder(db: Executor): SQL | undefined {
 
 async function recordReminders(tx: Executor, overdueAssets: OverdueAsset[]): Promise<void> {
   const { orgId, assetId, memberId } = overdueReminders;
-  for (let offset = 0; offset < overdueAssets.length; offset += MAX_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(overdueAssets)) {
     await tx
       .insert(overdueReminders)
-      .values(overdueAssets.slice(offset, offset + MAX_BATCH_SIZE))
+      .values(batch)
       .onConflictDoUpdate({
         target: [orgId, assetId, memberId],
         set: { dueAt: sql`excluded.due_at` },

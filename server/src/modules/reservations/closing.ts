@@ -3,7 +3,7 @@ import { runInTransaction, type Executor } from "../../db/database.ts";
 import { reservations } from "../../db/schema/reservations.ts";
 import { transactions } from "../../db/schema/transactions.ts";
 import type { Dependencies } from "../../dependencies.ts";
-import { MAX_BATCH_SIZE } from "../../domain/limits.ts";
+import { splitIntoBatches } from "../../domain/batches.ts";
 import { lockAssets } from "../assets/locks.ts";
 import { selectReservations, updateReservations } from "./queries.ts";
 import type { Reservation } from "./schemas.ts";
@@ -79,8 +79,7 @@ export async function closeEndedReservations(dependencies: Dependencies, now: Da
   for (const { orgId } of organisations) {
     const ended = await selectReservations(db, orgId, hasEnded);
     // Batches keep the asset locks short, so that check-outs do not wait for the job.
-    for (let offset = 0; offset < ended.length; offset += MAX_BATCH_SIZE) {
-      const batch = ended.slice(offset, offset + MAX_BATCH_SIZE);
+    for (const batch of splitIntoBatches(ended)) {
       await closeReservations(dependencies, orgId, batch, now.toISOString());
     }
   }

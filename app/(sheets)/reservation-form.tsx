@@ -1,0 +1,1 @@
+export { ReservationFormSheet as default } from "@/components/reservation-form/reservation-form-sheet";
