@@ -5,8 +5,6 @@ import type { CreateBillingService, PurchaseOutcome } from "@/platform/billing";
 import type { PlatformServices } from "@/platform/services";
 import { DEV_ENVIRONMENT } from "@/server/dev/environment";
 
-export { createHostedBillingService as createFakeBillingService } from "@/platform/billing";
-
 type FakeBillingOptions = Pick<PlatformServices, "apiUrl" | "requestConfirmation">;
 
 async function chooseOutcome(

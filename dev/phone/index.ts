@@ -1,14 +1,16 @@
 import { registerApp } from "@/platform/register-app";
 import Constants from "expo-constants";
+import { requestConfirmation } from "@/platform/dialogs";
 import { nativeServices } from "@/platform/native-services";
 import { getDevApiUrl } from "../api-url";
-import { createFakeBillingService } from "../billing.fake";
+import { configureFakeBilling } from "../billing.fake";
 
 // The API runs on the computer that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`);
+const apiUrl = getDevApiUrl(hostname);
 
 registerApp({
   ...nativeServices,
-  apiUrl: getDevApiUrl(hostname),
-  createBillingService: createFakeBillingService,
+  apiUrl,
+  createBillingService: configureFakeBilling({ apiUrl, requestConfirmation }),
 });

@@ -1,7 +1,7 @@
 import { registerApp } from "@/platform/register-app";
 import { TextInput } from "react-native";
 import { getDevApiUrl } from "../api-url";
-import { createFakeBillingService } from "../billing.fake";
+import { configureFakeBilling } from "../billing.fake";
 import { BrowserDateTimeDialog, requestConfirmation } from "./dialogs";
 import { browserFileService } from "./files";
 import { browserMapService } from "./map";
@@ -13,16 +13,18 @@ import { BrowserTabNavigator } from "./tab-navigator";
 // The bottom sheet's text input calls this method, which react-native-web has under its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+// End-to-end tests set this key to the address of their own server.
+const apiUrl = localStorage.getItem("preview.apiUrl") ?? getDevApiUrl(location.hostname);
+
 registerApp({
-  // End-to-end tests set this key to the address of their own server.
-  apiUrl: localStorage.getItem("preview.apiUrl") ?? getDevApiUrl(location.hostname),
+  apiUrl,
   secureStorage,
   cacheStorage,
   files: browserFileService,
   photos: browserPhotoService,
   printing: browserPrintService,
   map: browserMapService,
-  createBillingService: createFakeBillingService,
+  createBillingService: configureFakeBilling({ apiUrl, requestConfirmation }),
   requestConfirmation,
   TabNavigator: BrowserTabNavigator,
   DateTimeDialog: BrowserDateTimeDialog,

@@ -11,6 +11,7 @@ export const queryKeys = {
   history: (filter: HistoryFilter) => ["history", "pages", filter],
   summary: (range: object) => ["history", "summary", range],
   assetUsage: (range: object) => ["history", "assetUsage", range],
+  billing: ["organisation", "billing"],
   invites: ["invites"],
   digest: ["organisation", "digest"],
   kiosks: ["kiosks"],
