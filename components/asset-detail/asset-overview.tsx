@@ -1,5 +1,6 @@
 import type { ActionType } from "@domain/transactions";
 import type { ReactNode } from "react";
+import { AssetLocationCard } from "@/components/map/asset-location-card";
 import { Column } from "@/components/ui/layout";
 import { ListGroup } from "@/components/ui/list-group";
 import { Section } from "@/components/ui/section";
@@ -25,6 +26,7 @@ export function AssetOverview({
     <Column gap={12}>
       <AssetHeading asset={asset} />
       <CustodyCard asset={asset} onAction={onAction} />
+      <AssetLocationCard asset={asset} />
       <Section title="Details">
         <AssetFields asset={asset} />
         <ListGroup>

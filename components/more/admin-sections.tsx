@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { useAssets } from "@/hooks/use-assets";
 import { useOpenConflictCount } from "@/hooks/use-conflicts";
 import { useMembers } from "@/hooks/use-members";
 import { formatNumber } from "@/libs/text";
@@ -30,6 +31,7 @@ function formatNonZeroCount(count: number | undefined): string | undefined {
 
 export function AdminSections(): ReactNode {
   const conflictCount = useOpenConflictCount();
+  const trackedAssetCount = useAssets().filter(({ trackerId }) => trackerId !== null).length;
   const memberCount = useMembers().filter(({ active }) => active).length;
 
   return (
@@ -48,7 +50,13 @@ export function AdminSections(): ReactNode {
         <AdminRow title="Summary" href="/admin/summary" icon="chart-bar" color="blue" />
         <AdminRow title="Import CSV" href="/admin/import" icon="tray-arrow-down" color="green" />
         <AdminRow title="Labels" href="/admin/labels" icon="qrcode" color="indigo" />
-        <AdminRow title="Trackers" href="/admin/trackers" icon="crosshairs-gps" color="teal" />
+        <AdminRow
+          title="Trackers"
+          href="/admin/trackers"
+          icon="crosshairs-gps"
+          color="teal"
+          value={formatNonZeroCount(trackedAssetCount)}
+        />
       </ListGroup>
       <ListGroup title="Organisation">
         <AdminRow

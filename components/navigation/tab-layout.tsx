@@ -7,6 +7,7 @@ export function TabLayout(): ReactNode {
     <TabNavigator
       tabs={[
         { name: "index", label: "Assets", icon: "toolbox" },
+        { name: "map", label: "Map", icon: "map" },
         { name: "history", label: "History", icon: "history" },
         { name: "more", label: "More", icon: "dots-horizontal-circle" },
       ]}
