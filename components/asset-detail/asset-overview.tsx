@@ -1,5 +1,7 @@
 import type { ActionType } from "@domain/transactions";
 import type { ReactNode } from "react";
+import { AssetDamageReports } from "@/components/damage/asset-damage-reports";
+import { ReportDamageRow } from "@/components/damage/report-damage-row";
 import { AssetLocationCard } from "@/components/map/asset-location-card";
 import { Column } from "@/components/ui/layout";
 import { ListGroup } from "@/components/ui/list-group";
@@ -26,10 +28,12 @@ export function AssetOverview({
     <Column gap={12}>
       <AssetHeading asset={asset} />
       <CustodyCard asset={asset} onAction={onAction} />
+      <AssetDamageReports asset={asset} />
       <AssetLocationCard asset={asset} />
       <Section title="Details">
         <AssetFields asset={asset} />
         <ListGroup>
+          {!isRetired && <ReportDamageRow onPress={() => onAction("damage")} />}
           {isAdmin && (isRetired ? <RestoreRow asset={asset} /> : <RetireRow asset={asset} />)}
         </ListGroup>
       </Section>

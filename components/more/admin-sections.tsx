@@ -5,6 +5,7 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { useAssets } from "@/hooks/use-assets";
 import { useOpenConflictCount } from "@/hooks/use-conflicts";
+import { useOpenRepairCount } from "@/hooks/use-damage-reports";
 import { useMembers } from "@/hooks/use-members";
 import { formatNumber } from "@/libs/text";
 
@@ -30,6 +31,7 @@ function formatNonZeroCount(count: number | undefined): string | undefined {
 }
 
 export function AdminSections(): ReactNode {
+  const repairCount = useOpenRepairCount();
   const conflictCount = useOpenConflictCount();
   const trackedAssetCount = useAssets().filter(({ trackerId }) => trackerId !== null).length;
   const memberCount = useMembers().filter(({ active }) => active).length;
@@ -37,7 +39,13 @@ export function AdminSections(): ReactNode {
   return (
     <>
       <ListGroup title="Needs attention">
-        <AdminRow title="Repair queue" href="/admin/repairs" icon="wrench" color="orange" />
+        <AdminRow
+          title="Repair queue"
+          href="/admin/repairs"
+          icon="wrench"
+          color="orange"
+          value={formatNonZeroCount(repairCount)}
+        />
         <AdminRow
           title="Conflicts"
           href="/admin/conflicts"

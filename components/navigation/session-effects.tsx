@@ -1,3 +1,4 @@
+import { usePhotoSync } from "@/hooks/use-photo-runtime";
 import { useRejectionToasts } from "@/hooks/use-rejection-toasts";
 import { useSessionLifecycle } from "@/hooks/use-session-lifecycle";
 
@@ -5,5 +6,6 @@ import { useSessionLifecycle } from "@/hooks/use-session-lifecycle";
 export function SessionEffects(): null {
   useSessionLifecycle();
   useRejectionToasts();
+  usePhotoSync();
   return null;
 }
