@@ -21,6 +21,13 @@ export interface ScanBatch {
   keepEntries: (entries: BatchEntry[]) => void;
 }
 
+export function showBatchLimitError(): void {
+  showError(
+    `You can scan up to ${MAX_BATCH_SIZE} assets at a time`,
+    "Finish these, then scan the rest.",
+  );
+}
+
 export function useScanBatch(): ScanBatch {
   const findAssetByTag = useTagLookup();
   // Not React state: one camera frame can report several codes before the next render.
@@ -29,11 +36,7 @@ export function useScanBatch(): ScanBatch {
   function addCode(tagCode: string): void {
     const currentCodes = tagCodes.getValue();
     if (currentCodes.some((code) => normalizeTagCode(code) === normalizeTagCode(tagCode))) return;
-    if (currentCodes.length >= MAX_BATCH_SIZE)
-      return showError(
-        `You can scan up to ${MAX_BATCH_SIZE} assets at a time`,
-        "Finish these, then scan the rest.",
-      );
+    if (currentCodes.length >= MAX_BATCH_SIZE) return showBatchLimitError();
 
     playHaptic(findAssetByTag(tagCode) ? "Success" : "Warning");
     tagCodes.setValue([tagCode, ...currentCodes]);

@@ -12,9 +12,11 @@ const MAX_SUGGESTION_COUNT = 5;
 
 export function JobNumberField({
   value,
+  hasSuggestions = true,
   onChange,
 }: {
   value: string;
+  hasSuggestions?: boolean;
   onChange: (jobNumber: string) => void;
 }): ReactNode {
   const suggestions = useRecentJobNumbers()
@@ -43,7 +45,7 @@ export function JobNumberField({
             returnKeyType="done"
           />
         </Column>
-        {suggestions.length > 0 && (
+        {hasSuggestions && suggestions.length > 0 && (
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}

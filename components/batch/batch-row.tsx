@@ -13,38 +13,55 @@ interface BatchRowProps {
   detail: string;
   /** The row cannot take part, and `detail` says why. */
   isBlocked: boolean;
+  /** Shown before `detail`. */
+  chip?: ReactNode;
   onRemove: () => void;
+  /** Shown under the row, at its full width. */
+  children?: ReactNode;
 }
 
 export function BatchRow({
   entry: { asset, tagCode },
   detail,
   isBlocked,
+  chip,
   onRemove,
+  children,
 }: BatchRowProps): ReactNode {
+  const styles = useStyles();
   const title = asset?.name ?? tagCode;
   return (
-    <Row gap={12} style={useStyles().row}>
-      {asset ? (
-        <AssetThumbnail asset={asset} size={44} tone={isBlocked ? "orange" : undefined} />
-      ) : (
-        <IconTile icon="help" tone="orange" size={44} />
-      )}
-      <Column isFlexible>
-        <AppText variant="row" numberOfLines={1}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color={isBlocked ? "orange" : "secondaryText"} numberOfLines={2}>
-          {detail}
-        </AppText>
-      </Column>
-      <IconButton
-        variant="plain"
-        icon="close-circle"
-        label={`Remove ${title}`}
-        onPress={onRemove}
-      />
-    </Row>
+    <Column gap={8} style={styles.row}>
+      <Row gap={12}>
+        {asset ? (
+          <AssetThumbnail asset={asset} size={44} tone={isBlocked ? "orange" : undefined} />
+        ) : (
+          <IconTile icon="help" tone="orange" size={44} />
+        )}
+        <Column gap={2} isFlexible>
+          <AppText variant="row" numberOfLines={1}>
+            {title}
+          </AppText>
+          <Row style={styles.details}>
+            {chip}
+            <AppText
+              variant="caption"
+              color={isBlocked ? "orange" : "secondaryText"}
+              numberOfLines={2}
+            >
+              {detail}
+            </AppText>
+          </Row>
+        </Column>
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          label={`Remove ${title}`}
+          onPress={onRemove}
+        />
+      </Row>
+      {children}
+    </Column>
   );
 }
 
@@ -54,4 +71,5 @@ const useStyles = createStyleHook((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.separator,
   },
+  details: { flexWrap: "wrap", rowGap: 2 },
 }));

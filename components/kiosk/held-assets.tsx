@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { AssetStatusLine } from "@/components/assets/asset-status-line";
+import { AssetThumbnail } from "@/components/assets/asset-thumbnail";
+import { AppText } from "@/components/ui/app-text";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { useAssets } from "@/hooks/use-assets";
+import { findEntry, type Visit } from "@/libs/kiosk/visit";
+import { formatCount, formatNumber } from "@/libs/text";
+
+const MAX_ROW_COUNT = 30;
+
+interface HeldAssetsProps {
+  visit: Visit;
+  onReturn: (tagCode: string) => void;
+}
+
+/** What the member holds and has not scanned in this visit. */
+export function HeldAssets({ visit, onReturn }: HeldAssetsProps): ReactNode {
+  const assets = useAssets().filter(
+    ({ holderId, tagCode }) => holderId === visit.member?.id && !findEntry(visit, tagCode),
+  );
+  const hasEntries = visit.entries.length > 0;
+  const hiddenCount = assets.length - MAX_ROW_COUNT;
+
+  if (assets.length === 0) {
+    return hasEntries ? null : (
+      <EmptyState
+        icon="qrcode-scan"
+        title={visit.member ? "You have nothing checked out" : "Nothing scanned yet"}
+        message="Scan a tag. If it is too large to carry here, tap Find an asset."
+      />
+    );
+  }
+  return (
+    <ListGroup
+      title={`You ${hasEntries ? "also have" : "have"} ${formatCount(assets.length, "asset")}`}
+      footer={hiddenCount > 0 ? `Scan or find the other ${formatNumber(hiddenCount)}.` : undefined}
+    >
+      {assets.slice(0, MAX_ROW_COUNT).map((asset) => (
+        <ListRow
+          key={asset.id}
+          title={asset.name}
+          isStrong
+          leading={<AssetThumbnail asset={asset} size={44} />}
+          trailing={
+            <AppText variant="row" color="primary">
+              Return
+            </AppText>
+          }
+          onPress={() => onReturn(asset.tagCode)}
+        >
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            <AssetStatusLine asset={asset} />
+          </AppText>
+        </ListRow>
+      ))}
+    </ListGroup>
+  );
+}
