@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { AssetDamageReports } from "@/components/damage/asset-damage-reports";
 import { ReportDamageRow } from "@/components/damage/report-damage-row";
 import { AssetLocationCard } from "@/components/map/asset-location-card";
+import { AssetReservations } from "@/components/reservations/asset-reservations";
 import { Column } from "@/components/ui/layout";
 import { ListGroup } from "@/components/ui/list-group";
 import { Section } from "@/components/ui/section";
@@ -30,6 +31,7 @@ export function AssetOverview({
       <CustodyCard asset={asset} onAction={onAction} />
       <AssetDamageReports asset={asset} />
       <AssetLocationCard asset={asset} />
+      <AssetReservations asset={asset} />
       <Section title="Details">
         <AssetFields asset={asset} />
         <ListGroup>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
+import { DigestSwitchRow } from "@/components/reservations/digest-switch-row";
 import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -82,6 +83,7 @@ export function AdminSections(): ReactNode {
           icon="domain"
           color="indigo"
         />
+        <DigestSwitchRow />
       </ListGroup>
     </>
   );

@@ -8,6 +8,7 @@ export function TabLayout(): ReactNode {
       tabs={[
         { name: "index", label: "Assets", icon: "toolbox" },
         { name: "map", label: "Map", icon: "map" },
+        { name: "reservations", label: "Reservations", icon: "calendar-month" },
         { name: "history", label: "History", icon: "history" },
         { name: "more", label: "More", icon: "dots-horizontal-circle" },
       ]}
