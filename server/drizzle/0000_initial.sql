@@ -311,7 +311,9 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_actor_fk" FOREIGN KEY ("
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_from_member_fk" FOREIGN KEY ("org_id","from_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_member_fk" FOREIGN KEY ("org_id","to_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "assets_sync_index" ON "assets" USING btree ("org_id","sync_xid");--> statement-breakpoint
+CREATE INDEX "assets_photo_index" ON "assets" USING btree ("org_id","photo_id") WHERE "assets"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "conflicts_status_index" ON "conflicts" USING btree ("org_id","status");--> statement-breakpoint
+CREATE INDEX "damage_photos_photo_index" ON "damage_photos" USING btree ("org_id","photo_id");--> statement-breakpoint
 CREATE INDEX "damage_reports_asset_index" ON "damage_reports" USING btree ("asset_id");--> statement-breakpoint
 CREATE INDEX "damage_reports_status_index" ON "damage_reports" USING btree ("org_id","status","resolved_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "email_outbox_pending_reminder_key" ON "email_outbox" USING btree ("member_id","reminder_kind") WHERE "email_outbox"."completed_at" is null;--> statement-breakpoint

@@ -57,6 +57,9 @@ export const assets = pgTable(
     referenceWithinOrg("assets_photo_fk", [table.orgId, table.photoId], photos),
     unique(TAG_CONSTRAINT).on(table.orgId, table.normalizedTagCode),
     index("assets_sync_index").on(table.orgId, table.syncXid),
+    index("assets_photo_index")
+      .on(table.orgId, table.photoId)
+      .where(sql`${table.photoId} is not null`),
     check(
       "assets_holder_required_check",
       sql`${table.status} <> 'checked_out' or ${table.holderId} is not null`,

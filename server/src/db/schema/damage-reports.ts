@@ -53,5 +53,6 @@ export const damagePhotos = pgTable(
     referenceWithinOrg("damage_photos_report_fk", [table.orgId, table.reportId], damageReports),
     referenceWithinOrg("damage_photos_photo_fk", [table.orgId, table.photoId], photos),
     unique("damage_photos_index_key").on(table.orgId, table.reportId, table.photoIndex),
+    index("damage_photos_photo_index").on(table.orgId, table.photoId),
   ],
 );

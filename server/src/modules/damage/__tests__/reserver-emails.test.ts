@@ -8,7 +8,7 @@ import {
 } from "../../../../test/factories.ts";
 import { testServer } from "../../../../test/test-server.ts";
 import { reservations } from "../../../db/schema/reservations.ts";
-import { sendPendingEmails } from "../../emails/outbox.ts";
+import { runJobs } from "../../../jobs/jobs.ts";
 
 let admin;
 let reserver;
@@ -32,7 +32,7 @@ async function insertReservation(fields = {}) {
 }
 
 async function deliverDamageEmails() {
-  await sendPendingEmails(testServer.dependencies, new Date());
+  await runJobs(testServer.dependencies);
   return testServer.emails.filter(
     ({ recipients, subject }) =>
       recipients.includes(reserver.member.email) && subject.startsWith("Core drill is damaged"),
