@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The import reader runs from its TypeScript source in a subprocess.
+    env: { NODE_OPTIONS: "--import tsx" },
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: "domain", include: ["src/domain/**/*.test.ts"] } },

@@ -21,13 +21,9 @@ export interface CsvDocument {
   rows: Iterable<CsvRow> | AsyncIterable<CsvRow>;
 }
 
-/** Starts with a byte order mark, without which Excel does not read UTF-8. */
-export function formatCsv(rows: CsvRow[]): string {
-  return stringify(rows, { ...CSV_OPTIONS, bom: true });
-}
-
 async function* generateChunks({ header, rows }: CsvDocument): AsyncGenerator<string> {
-  yield formatCsv([header]);
+  // Without the byte order mark, Excel does not read the file as UTF-8.
+  yield stringify([header], { ...CSV_OPTIONS, bom: true });
   const pendingRows: CsvRow[] = [];
   for await (const row of rows) {
     pendingRows.push(row);
