@@ -28,6 +28,12 @@ export function NoAssetsState(): ReactNode {
       message="Add a tool, stick a label on it, and you will always know who has it."
     >
       <Button label="Add" icon="plus" onPress={() => router.push("/asset-form")} />
+      <Button
+        label="Import CSV"
+        icon="tray-arrow-down"
+        variant="secondary"
+        onPress={() => router.push("/admin/import")}
+      />
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
+import { ExportHistoryButton } from "@/components/exports/export-history-button";
 import { TabScreen } from "@/components/navigation/tab-screen";
 import { ScanButton } from "@/components/scan/scan-button";
 import { Button } from "@/components/ui/button";
@@ -36,7 +37,11 @@ function EmptyHistory(): ReactNode {
 export function HistoryScreen(): ReactNode {
   const [filter] = useAtom(historyFilterAtom);
   return (
-    <TabScreen title="History" overlay={<ScanButton />}>
+    <TabScreen
+      title="History"
+      actions={<ExportHistoryButton filter={filter} />}
+      overlay={<ScanButton />}
+    >
       <HistoryFilters />
       <HistoryList key={JSON.stringify(filter)} filter={filter} emptyState={<EmptyHistory />} />
     </TabScreen>

@@ -1,3 +1,11 @@
+CREATE TABLE "asset_imports" (
+	"org_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"result" json NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "asset_imports_org_id_client_id_pk" PRIMARY KEY("org_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -265,6 +273,7 @@ CREATE TABLE "transactions" (
 	CONSTRAINT "transactions_client_id_key" UNIQUE("org_id","client_id")
 );
 --> statement-breakpoint
+ALTER TABLE "asset_imports" ADD CONSTRAINT "asset_imports_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_holder_fk" FOREIGN KEY ("org_id","holder_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_photo_fk" FOREIGN KEY ("org_id","photo_id") REFERENCES "public"."photos"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
