@@ -2,6 +2,7 @@ import type { Dependencies } from "../dependencies.ts";
 import { enqueueDigests } from "../modules/digest/service.ts";
 import { sendPendingEmails } from "../modules/emails/delivery.ts";
 import { pruneOutbox } from "../modules/emails/outbox.ts";
+import { purgeDeletedOrganisations } from "../modules/organisations/purge.ts";
 import { enqueueOverdueReminders } from "../modules/reminders/overdue-reminders.ts";
 import { enqueueReservationReminders } from "../modules/reminders/reservation-reminders.ts";
 import { closeEndedReservations } from "../modules/reservations/closing.ts";
@@ -18,6 +19,7 @@ const EVERY_HOUR = "0 * * * *";
 type Job = (dependencies: Dependencies, now: Date, signal?: AbortSignal) => Promise<void>;
 
 export const SCHEDULE: { job: Job; cronPattern: string }[] = [
+  { job: purgeDeletedOrganisations, cronPattern: EVERY_MINUTE },
   { job: closeEndedReservations, cronPattern: EVERY_MINUTE },
   { job: enqueueReservationReminders, cronPattern: EVERY_MINUTE },
   { job: enqueueOverdueReminders, cronPattern: EVERY_MINUTE },

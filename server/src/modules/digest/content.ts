@@ -1,4 +1,3 @@
-import { subHours } from "date-fns";
 import { and, eq, gt, lte, max, ne } from "drizzle-orm";
 import type { Executor } from "../../db/database.ts";
 import { getFirstRow } from "../../db/rows.ts";
@@ -116,7 +115,7 @@ export async function composeDigest(
 
   const sections = [
     await buildOverdueSection(tx, recipient, now),
-    await buildDamageSection(tx, recipient, previousTime ?? subHours(now, 24).toISOString(), now),
+    await buildDamageSection(tx, recipient, previousTime ?? recipient.joinedAt, now),
     await buildConflictSection(tx, recipient),
   ].filter(({ items }) => items.length > 0);
   if (sections.length === 0) return null;
