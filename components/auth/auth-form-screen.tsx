@@ -13,6 +13,8 @@ interface AuthFormScreenProps {
   description: string;
   submitLabel: string;
   form: FormSubmission;
+  /** Shown below the submit button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function AuthFormScreen({
   description,
   submitLabel,
   form,
+  footer,
   children,
 }: AuthFormScreenProps): ReactNode {
   return (
@@ -35,6 +38,7 @@ export function AuthFormScreen({
         {children}
         <FormFailureNotice failure={form.failure} />
         <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+        {footer}
       </ScreenScrollView>
     </StackScreen>
   );

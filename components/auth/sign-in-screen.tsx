@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
+import { UnsentActionsNotice } from "@/components/sync/unsent-actions-notice";
 import { AppText } from "@/components/ui/app-text";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { Button, TextButton } from "@/components/ui/button";
@@ -11,9 +12,9 @@ import { ScreenFrame } from "@/components/ui/screen";
 import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useApiForm } from "@/hooks/use-api-form";
 import { useAppRuntime } from "@/hooks/use-runtime";
-import { emailSchema } from "@/libs/forms/field-schemas";
+import { currentPasswordSchema, emailSchema } from "@/libs/forms/field-schemas";
 
-const schema = z.object({ email: emailSchema, password: z.string().min(1, "Enter your password") });
+const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export function SignInScreen(): ReactNode {
   const runtime = useAppRuntime();
@@ -22,6 +23,10 @@ export function SignInScreen(): ReactNode {
     defaultValues: { email: "", password: "" },
     onSubmit: async (body) => runtime.signIn(await runtime.publicApi.post("/auth/login", { body })),
   });
+
+  function openPasswordReset(): void {
+    router.push({ pathname: "/reset-password", params: { email: form.getValues("email") } });
+  }
 
   return (
     <ScreenFrame>
@@ -36,6 +41,7 @@ export function SignInScreen(): ReactNode {
               Know who has every tool, and when it is due.
             </AppText>
           </Column>
+          <UnsentActionsNotice />
           <FormEmailField
             control={form.control}
             name="email"
@@ -52,7 +58,10 @@ export function SignInScreen(): ReactNode {
             onSubmitEditing={form.submit}
           />
           <FormFailureNotice failure={form.failure} />
-          <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+          <Column gap={4}>
+            <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+            <TextButton label="Forgot your password?" onPress={openPasswordReset} />
+          </Column>
           <Column gap={4} style={styles.alternatives}>
             <Button
               label="Join with an invite code"

@@ -18,6 +18,8 @@ export const emailSchema = createTextSchema("Emails", FIELD_LIMITS.email).check(
   z.email("Enter an email like name@example.com"),
 );
 
+export const currentPasswordSchema = z.string().min(1, "Enter your password");
+
 export const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)

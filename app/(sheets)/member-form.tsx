@@ -1,0 +1,1 @@
+export { MemberFormSheet as default } from "@/components/members/member-form-sheet";

@@ -1,0 +1,1 @@
+export { NameFormSheet as default } from "@/components/members/name-form-sheet";

@@ -1,0 +1,1 @@
+export { PasswordFormSheet as default } from "@/components/account/password-form-sheet";

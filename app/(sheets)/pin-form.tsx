@@ -1,0 +1,1 @@
+export { PinFormSheet as default } from "@/components/members/pin-form-sheet";

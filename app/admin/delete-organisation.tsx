@@ -1,0 +1,1 @@
+export { DeleteOrganisationScreen as default } from "@/components/organisation/delete-organisation-screen";
