@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmark", testMatch: "*.benchmark.ts", timeout: 900_000 },
     {
       name: "screenshots",
       testMatch: "*.screens.ts",
