@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
+import { ExportAssetsRow } from "@/components/exports/export-assets-row";
 import { DigestSwitchRow } from "@/components/reservations/digest-switch-row";
 import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListGroup } from "@/components/ui/list-group";
@@ -58,6 +59,7 @@ export function AdminSections(): ReactNode {
       <ListGroup title="Equipment">
         <AdminRow title="Summary" href="/admin/summary" icon="chart-bar" color="blue" />
         <AdminRow title="Import CSV" href="/admin/import" icon="tray-arrow-down" color="green" />
+        <ExportAssetsRow />
         <AdminRow title="Labels" href="/admin/labels" icon="qrcode" color="indigo" />
         <AdminRow
           title="Trackers"

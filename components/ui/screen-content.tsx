@@ -7,7 +7,10 @@ import {
   type RefreshControlProps,
   type ViewStyle,
 } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/hooks/use-palette";
 import { MARGIN } from "@/libs/theme";
@@ -52,15 +55,18 @@ function useRefreshControl(
 
 /** A screen's scrolling content. It keeps the focused field above the keyboard. */
 export function ScreenScrollView({
+  ref,
   onRefresh,
   children,
 }: {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: RefreshHandler;
   children: ReactNode;
 }): ReactNode {
   return (
     <View style={styles.viewport}>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={110}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}

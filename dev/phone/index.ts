@@ -1,4 +1,5 @@
 import { registerApp } from "@/platform/register-app";
+import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import { requestConfirmation } from "@/platform/dialogs";
 import { nativeServices } from "@/platform/native-services";
@@ -12,5 +13,10 @@ const apiUrl = getDevApiUrl(hostname);
 registerApp({
   ...nativeServices,
   apiUrl,
+  // Expo Go includes its own Google Maps key.
+  map: {
+    ...nativeServices.map,
+    isAvailable: nativeServices.map.isAvailable || isRunningInExpoGo(),
+  },
   createBillingService: configureFakeBilling({ apiUrl, requestConfirmation }),
 });

@@ -26,6 +26,10 @@ export async function captureScreen(page, screenName, readyLocator) {
   await readyLocator.first().waitFor();
   for (const { name, viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
+    // react-native-web misses a change of colour scheme during the render that follows a resize.
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await page.emulateMedia({ colorScheme });
     await mkdir(`screenshots/${name}`, { recursive: true });
     await writeFile(`screenshots/${name}/${screenName}.png`, await captureStableImage(page));
