@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { useAssets } from "@/hooks/use-assets";
 import { useOpenConflictCount } from "@/hooks/use-conflicts";
 import { useOpenRepairCount } from "@/hooks/use-damage-reports";
-import { useMembers } from "@/hooks/use-members";
+import { usePlanSummary, usePlanUsage } from "@/hooks/use-plan-usage";
 import { formatNumber } from "@/libs/text";
 
 interface AdminRowProps extends ComponentProps<typeof SettingsTile> {
@@ -36,7 +36,8 @@ export function AdminSections(): ReactNode {
   const repairCount = useOpenRepairCount();
   const conflictCount = useOpenConflictCount();
   const trackedAssetCount = useAssets().filter(({ trackerId }) => trackerId !== null).length;
-  const memberCount = useMembers().filter(({ active }) => active).length;
+  const { memberCount } = usePlanUsage();
+  const planSummary = usePlanSummary();
 
   return (
     <>
@@ -78,7 +79,7 @@ export function AdminSections(): ReactNode {
           value={formatNonZeroCount(memberCount)}
         />
         <AdminRow title="Kiosk mode" href="/admin/kiosks" icon="tablet" color="purple" />
-        <AdminRow title="Plan" href="/admin/plan" icon="star" color="grey" />
+        <AdminRow title="Plan" href="/admin/plan" icon="star" color="grey" value={planSummary} />
         <AdminRow
           title="Name and time zone"
           href="/admin/organisation"
