@@ -1,6 +1,7 @@
 import type { ActionType } from "@domain/transactions";
 import { useState, type ReactNode } from "react";
 import { CheckOutFields } from "@/components/actions/check-out-fields";
+import { ReservationNotice } from "@/components/actions/reservation-notice";
 import { MemberPicker } from "@/components/members/member-picker";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -62,6 +63,9 @@ export function BatchActions({ assets, actions, emptyMessage }: BatchActionsProp
     return <AppText color="secondaryText">{emptyMessage}</AppText>;
   return (
     <>
+      {canCheckOut && (
+        <ReservationNotice assets={checkOutAssets} receiverId={termsState.terms.memberId} />
+      )}
       {canCheckOut && <CollapsedTerms {...termsState} />}
       {canCheckOut && (
         <Button label={`Check out ${checkOutAssets.length}`} onPress={submitCheckOut} />
