@@ -1,8 +1,6 @@
 import { MAX_BATCH_SIZE } from "@domain/limits";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useEffect } from "react";
 import { toast } from "sonner-native";
-import { playHaptic, showError, showSuccess } from "@/libs/feedback";
+import { playHaptic, showSuccess } from "@/libs/feedback";
 import {
   addDamage,
   addScan,
@@ -11,16 +9,14 @@ import {
   type KioskScan,
   type Visit,
 } from "@/libs/kiosk/visit";
-import { VisitRecorder } from "@/libs/kiosk/visit-recorder";
 import { summarizeVisit } from "@/libs/kiosk/visit-summary";
-import type { SessionRuntime } from "@/libs/session/session-runtime";
-import { useServices } from "@/platform/services";
 import { useAssetRules } from "./use-asset-rules";
 import { useTagLookup } from "./use-assets";
 import { useOrganisation } from "./use-identity";
 import { useLocationFix } from "./use-location-fix";
-import { useObservable, useAppRuntime, useSessionRuntime } from "./use-runtime";
+import { useObservable } from "./use-runtime";
 import { showBatchLimitError } from "./use-scan-batch";
+import { showStorageError, useVisitRecorder } from "./use-visit-recorder";
 
 export interface VisitControls {
   startVisit: (kioskPin: string, member: KioskMember | null) => Promise<void>;
@@ -28,38 +24,6 @@ export interface VisitControls {
   reportDamage: (tagCode: string, description: string) => void;
   updateVisit: (getUpdatedVisit: (visit: Visit) => Visit) => void;
   endVisit: () => void;
-}
-
-// A deep link can mount the screen again, and two recorders would write the same storage keys.
-const recordersBySession = new WeakMap<SessionRuntime, VisitRecorder>();
-
-function showStorageError(): void {
-  showError("This kiosk could not save", "Tell an admin. The device may be out of space.");
-}
-
-function useVisitRecorder(): VisitRecorder {
-  const session = useSessionRuntime();
-  const { queue } = useAppRuntime();
-  const { secureStorage } = useServices();
-  const { owner, sender } = session;
-  const recorder =
-    recordersBySession.get(session) ??
-    new VisitRecorder({
-      orgId: owner.orgId,
-      queue,
-      sender,
-      secureStorage,
-      draftStorage: AsyncStorage,
-    });
-  recordersBySession.set(session, recorder);
-
-  // On mount this recovers the visit of a killed app, and on unmount that of a revoked kiosk.
-  useEffect(() => {
-    const enqueueOpenVisit = (): void => void recorder.endVisit().catch(showStorageError);
-    enqueueOpenVisit();
-    return enqueueOpenVisit;
-  }, [recorder]);
-  return recorder;
 }
 
 /** `visit` is null while the kiosk waits for a PIN. */
@@ -70,7 +34,7 @@ export function useKioskVisit(shouldLocate: boolean): {
   const recorder = useVisitRecorder();
   const { timeZone } = useOrganisation();
   const findAssetByTag = useTagLookup();
-  const { getCurrentReservation, getNextReservation } = useAssetRules();
+  const { getCurrentReservation, listReservations } = useAssetRules();
   const locationFix = useLocationFix(shouldLocate);
 
   function updateVisit(getUpdatedVisit: (visit: Visit) => Visit): void {
@@ -94,7 +58,7 @@ export function useKioskVisit(shouldLocate: boolean): {
         tagCode,
         asset,
         currentReservation: asset && getCurrentReservation(asset),
-        nextReservation: asset && getNextReservation(asset, visit.member?.id ?? null),
+        reservations: asset ? listReservations(asset) : [],
         scannedAt: new Date().toISOString(),
       }),
     );

@@ -11,7 +11,13 @@ export function buildKioskSession() {
 }
 
 export function buildScan(asset, fields = {}) {
-  return { tagCode: asset.tagCode, asset, scannedAt: "2026-03-02T14:00:00.000Z", ...fields };
+  return {
+    tagCode: asset.tagCode,
+    asset,
+    reservations: [],
+    scannedAt: "2026-03-02T14:00:00.000Z",
+    ...fields,
+  };
 }
 
 export function buildVisit(fields = {}) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AssetThumbnail } from "@/components/assets/asset-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
@@ -42,7 +42,7 @@ export function BatchRow({
           <AppText variant="row" numberOfLines={1}>
             {title}
           </AppText>
-          <Row style={styles.details}>
+          <View style={styles.details}>
             {chip}
             <AppText
               variant="caption"
@@ -51,7 +51,7 @@ export function BatchRow({
             >
               {detail}
             </AppText>
-          </Row>
+          </View>
         </Column>
         <IconButton
           variant="plain"
@@ -71,5 +71,11 @@ const useStyles = createStyleHook((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.separator,
   },
-  details: { flexWrap: "wrap", rowGap: 2 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 2,
+  },
 }));

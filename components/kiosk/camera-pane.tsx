@@ -18,6 +18,7 @@ import type { ScannedCode } from "@/libs/scan/scanned-code";
 import { CAMERA_COLORS, MARGIN } from "@/libs/theme";
 
 const HEADER_AND_CAPTION_HEIGHT = 150;
+const COMPACT_WIDTH = 440;
 const MIN_FRAME_SIZE = 72;
 const MAX_FRAME_SIZE = 280;
 
@@ -36,7 +37,7 @@ export interface CameraPaneProps {
 function getCaption({ access, scanCount }: CameraPaneProps): string {
   // There is no Open Settings button, because it would be a way out of the kiosk.
   if (access === "denied")
-    return "Camera access is off. Pick assets from the list, or ask an admin to turn it on in Settings.";
+    return "Camera access is off in Settings. You can still pick assets from a list.";
   if (scanCount === undefined) return "Enter your PIN, then scan what you take or return";
   return scanCount === 0 ? "Hold each tag up to the camera" : "Scan another, or tap Done";
 }
@@ -68,7 +69,7 @@ export function CameraPane(props: CameraPaneProps): ReactNode {
         <Row gap={10}>
           <BrandMark size={40} />
           <AppText
-            variant="section"
+            variant={width < COMPACT_WIDTH ? "row" : "section"}
             color="white"
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}

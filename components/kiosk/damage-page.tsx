@@ -41,7 +41,7 @@ export function DamagePage({ visit, onReport, onActivity, onClose }: DamagePageP
   if (!asset) {
     return (
       <AssetSearchPage
-        title="What is damaged?"
+        title="Which asset?"
         isListedFirst={({ tagCode, holderId }) =>
           scannedCodes.has(tagCode) || holderId === visit.member?.id
         }
@@ -58,7 +58,7 @@ export function DamagePage({ visit, onReport, onActivity, onClose }: DamagePageP
           <AssetSummary asset={asset} />
         </Card>
         <NotesField
-          label="What is wrong?"
+          label="What is wrong"
           isLabelHidden={false}
           multiline
           autoFocus

@@ -36,7 +36,7 @@ export function ExitPage({ onActivity, onClose }: KioskPageProps): ReactNode {
   useEffect(() => void sender.flush(), [sender]);
 
   return (
-    <StackScreen title="Leave kiosk mode" onBack={onClose}>
+    <StackScreen title="Leave kiosk" onBack={onClose}>
       <ScreenScrollView>
         <AppText color="secondaryText">
           An admin of {organisation.name} can sign in to use this device normally again.

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/components/ui/icon-button";
 import { createStyleHook } from "@/hooks/use-palette";
 import { CONTENT_COLUMN, MARGIN } from "@/libs/theme";
 import { CameraPane, type CameraPaneProps } from "./camera-pane";
@@ -14,14 +15,15 @@ const MIN_CONTENT_HEIGHT = 540;
 interface KioskLayoutProps extends Pick<CameraPaneProps, "access" | "scanCount" | "onScan"> {
   /** Hides the layout from screen readers while a page covers it. */
   isCovered: boolean;
-  exitButton: ReactNode;
+  /** Undefined hides the exit button. */
+  onExit: (() => void) | undefined;
   children: ReactNode;
 }
 
 /** The camera beside `children` in landscape, and above them in portrait. */
 export function KioskLayout({
   isCovered,
-  exitButton,
+  onExit,
   children,
   ...cameraProps
 }: KioskLayoutProps): ReactNode {
@@ -33,6 +35,15 @@ export function KioskLayout({
   const portraitCameraHeight = Math.max(
     insets.top + MIN_CAMERA_HEIGHT,
     Math.min(height * CAMERA_HEIGHT_FRACTION, height - MIN_CONTENT_HEIGHT),
+  );
+
+  const exitButton = onExit && (
+    <IconButton
+      variant={isLandscape ? "default" : "camera"}
+      icon="lock-outline"
+      label="Leave kiosk mode"
+      onPress={onExit}
+    />
   );
 
   return (

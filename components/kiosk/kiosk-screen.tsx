@@ -2,8 +2,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { IconButton } from "@/components/ui/icon-button";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Column } from "@/components/ui/layout";
 import { useAssetLoadState } from "@/hooks/use-assets";
 import { useBackButton } from "@/hooks/use-back-button";
@@ -46,6 +45,11 @@ function Kiosk(): ReactNode {
   // A scan, a keystroke and a screen reader's tap produce no touch event.
   useEffect(recordActivity, [recordActivity, visit, page]);
 
+  function openPage(newPage: KioskPage): void {
+    Keyboard.dismiss();
+    setPage(newPage);
+  }
+
   function observeTouch(): false {
     recordActivity();
     return false;
@@ -63,19 +67,11 @@ function Kiosk(): ReactNode {
         access={access}
         scanCount={visit?.entries.length}
         isCovered={page !== null}
-        exitButton={
-          !visit && (
-            <IconButton
-              icon="lock-outline"
-              label="Leave kiosk mode"
-              onPress={() => setPage("exit")}
-            />
-          )
-        }
+        onExit={visit ? undefined : () => openPage("exit")}
         onScan={visit && isLoaded && !page ? ({ tagCode }) => controls.addCode(tagCode) : undefined}
       >
         {visit ? (
-          <VisitPane visit={visit} controls={controls} onOpenPage={setPage} />
+          <VisitPane visit={visit} controls={controls} onOpenPage={openPage} />
         ) : (
           <PinPane
             key={timeoutCount}

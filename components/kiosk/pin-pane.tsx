@@ -45,7 +45,9 @@ export function PinPane({ onActivity, onStartVisit }: PinPaneProps): ReactNode {
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
   const entry = usePinEntry(onStartVisit);
   const { digitCount, isConfirming, errorMessage } = entry;
-  useEffect(onActivity, [onActivity, digitCount]);
+  useEffect(() => {
+    if (digitCount > 0) onActivity();
+  }, [onActivity, digitCount]);
 
   return (
     <ScreenScrollView>

@@ -5,7 +5,7 @@ import {
   createOrganisation,
   createTransaction,
 } from "../support/api";
-import { getButton, getField, getText, launchApp, restartApp, test } from "../support/app";
+import { getButton, getField, getText, launchApp, test } from "../support/app";
 import { showQrCode } from "../support/camera";
 import {
   createOrganisationWithKiosk,
@@ -59,7 +59,9 @@ test("kiosk visit", async ({ page }) => {
   await createTransaction(admin, { assetId: saw.id, type: "damage", notes: "Blade guard is bent" });
   const ladder = await createCheckedOutAsset(admin, member, { name: "Extension ladder" });
   const pump = await createCheckedOutAsset(admin, admin, { name: "Vacuum pump" });
-  await createCheckedOutAsset(admin, member, { name: "Thermal camera ".repeat(13).trim() });
+  const camera = await createAsset(admin, { name: "Thermal camera ".repeat(13).trim() });
+  const dueAt = new Date(Date.now() - 86_400_000).toISOString();
+  await createTransaction(member, { assetId: camera.id, type: "check_out", dueAt });
   const launchTimeMs = await launchKiosk(page, kiosk);
   await enterPin(page);
   await captureScreen(page, "kiosk-greeting", getText(page, "You have 2 assets"));
@@ -68,10 +70,10 @@ test("kiosk visit", async ({ page }) => {
   await captureWithPortrait(page, "kiosk-visit", getButton(page, "Take"));
 
   await getButton(page, "Report damage").click();
-  await captureScreen(page, "kiosk-search", getText(page, "What is damaged?"));
+  await captureScreen(page, "kiosk-search", getText(page, "Which asset?"));
 
   await getButton(page, /^Extension ladder/).click();
-  await getField(page, "What is wrong?").fill("The third rung is cracked");
+  await getField(page, "What is wrong").fill("The third rung is cracked");
   await captureScreen(page, "kiosk-damage", getButton(page, "Add report"));
 
   await getButton(page, "Add report").click();
@@ -116,8 +118,10 @@ test("kiosk list", async ({ page }) => {
   await callApi(kiosk, "POST", "/kiosk/identify", { kioskPin: MEMBER_PIN });
   await callApi(admin, "POST", "/kiosks", { name: "Loading dock" });
   await captureScreen(page, "kiosks", getText(page, "Loading dock"));
+});
 
+test("kiosk list error", async ({ page }) => {
   await failRequests(page, "/kiosks");
-  await restartApp(page, "/admin/kiosks");
+  await launchApp(page, await createOrganisation(), "/admin/kiosks");
   await captureScreen(page, "kiosks-error", getButton(page, "Retry"));
 });

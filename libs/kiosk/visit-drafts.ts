@@ -1,12 +1,17 @@
-import { getDayEnd } from "@domain/calendar-dates";
-import { limitDueAt } from "@domain/reservations";
 import { applyTransaction } from "@domain/transactions";
 import { createActionDraft, type ActionFields } from "@/libs/actions/action-drafts";
+import { DateFormatter } from "@/libs/dates/date-formatter";
+import { getDueAt } from "@/libs/reservations/due-dates";
 import type { ActionDraft } from "@/libs/sync/queued-action";
 import type { Visit, VisitEntry } from "./visit";
 
-export function getEntryDueAt({ dueDate, timeZone }: Visit, entry: VisitEntry): string | null {
-  return limitDueAt(dueDate && getDayEnd(dueDate, timeZone), entry.nextReservation);
+/** With an unchecked PIN, every upcoming reservation counts as another member's. */
+export function getEntryDueAt(
+  { member, dueDate, timeZone }: Visit,
+  entry: VisitEntry,
+): string | null {
+  const formatter = new DateFormatter(timeZone, entry.scannedAt);
+  return getDueAt({ dueDate, memberId: member?.id ?? "" }, entry.reservations, formatter);
 }
 
 function listCustodyActions(visit: Visit, entry: VisitEntry): ActionFields[] {

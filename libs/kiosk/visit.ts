@@ -11,7 +11,8 @@ export interface KioskScan {
   tagCode: string;
   asset: Asset | undefined;
   currentReservation: Reservation | undefined;
-  nextReservation: Reservation | undefined;
+  /** Current and upcoming. */
+  reservations: Reservation[];
   scannedAt: string;
 }
 
@@ -62,6 +63,11 @@ export function findEntry({ entries }: Visit, tagCode: string): VisitEntry | und
   return entries.find((entry) => entry.tagCode === tagCode);
 }
 
+/** True when the asset is going out or coming back in this visit. */
+export function isCustodyChanging({ entries }: Visit, tagCode: string): boolean {
+  return entries.some((entry) => entry.tagCode === tagCode && entry.intent !== "none");
+}
+
 export function removeEntry(visit: Visit, tagCode: string): Visit {
   return { ...visit, entries: visit.entries.filter((entry) => entry.tagCode !== tagCode) };
 }
@@ -78,14 +84,12 @@ function upsertEntry(visit: Visit, entry: VisitEntry): Visit {
   return { ...visit, entries: [{ ...entry, intent }, ...entries] };
 }
 
-/** A second scan of an asset that is already going out or coming back changes nothing. */
 export function addScan(visit: Visit, scan: KioskScan): Visit {
-  const existingEntry = findEntry(visit, scan.tagCode);
-  if (existingEntry && existingEntry.intent !== "none") return visit;
+  if (isCustodyChanging(visit, scan.tagCode)) return visit;
   return upsertEntry(visit, {
     ...scan,
     intent: inferIntent(scan, visit.member),
-    damageDescription: existingEntry?.damageDescription ?? null,
+    damageDescription: findEntry(visit, scan.tagCode)?.damageDescription ?? null,
   });
 }
 

@@ -87,7 +87,12 @@ describe("createVisitDrafts", () => {
   });
 
   it("keeps the due date before the next reservation", () => {
-    const scan = buildScan(available, { nextReservation: { startAt: "2026-03-03T12:00:00.000Z" } });
+    const reservation = {
+      memberId: admin.id,
+      status: "active",
+      startAt: "2026-03-03T12:00:00.000Z",
+    };
+    const scan = buildScan(available, { reservations: [reservation] });
 
     expect(listRequests(addScan(buildVisit(), scan))[0].dueAt).toBe("2026-03-03T11:59:59.999Z");
   });

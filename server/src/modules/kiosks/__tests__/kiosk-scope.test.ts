@@ -23,6 +23,7 @@ const KIOSK_ROUTES = [
   "get /assets/lookup",
   "get /assets/:id",
   "get /photos/:id",
+  "get /photos/:id/thumbnail",
   "get /members",
   "get /reservations",
   "post /transactions",
