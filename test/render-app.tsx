@@ -32,6 +32,7 @@ export async function renderApp({
     }),
     "GET /assets": () => buildSyncPage(assets),
     "GET /members": () => buildSyncPage(members),
+    "GET /digest": () => ({ isEnabled: true }),
     "GET /reservations": () => buildSyncPage(reservations),
     ...Object.fromEntries(
       ["history", "conflicts", "damage", "trackers"].map((path) => [
