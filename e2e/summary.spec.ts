@@ -1,6 +1,6 @@
-import { readFile } from "node:fs/promises";
 import { createAsset, createOrganisation, createTransaction } from "./support/api";
 import { expect, getButton, launchApp, test } from "./support/app";
+import { readSharedFile } from "./support/imports";
 
 const DAY_MS = 86_400_000;
 
@@ -28,9 +28,5 @@ test("the idle figure opens the idle assets", async ({ page }) => {
 });
 
 test("equipment-days by job are exported as CSV", async ({ page }) => {
-  const download = page.waitForEvent("download");
-
-  await getButton(page, "Export").click();
-
-  expect(await readFile(await (await download).path(), "utf8")).toMatch(/J-118,.*,1,1,2\r/);
+  expect(await readSharedFile(page, "Export")).toMatch(/J-118,.*,1,1,2\r/);
 });
