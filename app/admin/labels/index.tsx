@@ -1,0 +1,1 @@
+export { LabelSelectionScreen as default } from "@/components/labels/label-selection-screen";

@@ -1,0 +1,1 @@
+export { LabelPreviewScreen as default } from "@/components/labels/label-preview-screen";
