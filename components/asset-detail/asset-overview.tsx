@@ -2,6 +2,7 @@ import type { ActionType } from "@domain/transactions";
 import type { ReactNode } from "react";
 import { AssetDamageReports } from "@/components/damage/asset-damage-reports";
 import { ReportDamageRow } from "@/components/damage/report-damage-row";
+import { PrintLabelRow } from "@/components/labels/print-label-row";
 import { AssetLocationCard } from "@/components/map/asset-location-card";
 import { AssetReservations } from "@/components/reservations/asset-reservations";
 import { Column } from "@/components/ui/layout";
@@ -36,6 +37,7 @@ export function AssetOverview({
         <AssetFields asset={asset} />
         <ListGroup>
           {!isRetired && <ReportDamageRow onPress={() => onAction("damage")} />}
+          {isAdmin && !isRetired && <PrintLabelRow asset={asset} />}
           {isAdmin && (isRetired ? <RestoreRow asset={asset} /> : <RetireRow asset={asset} />)}
         </ListGroup>
       </Section>
