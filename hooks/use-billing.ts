@@ -2,7 +2,7 @@ import type { Plan } from "@domain/plans";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { playHaptic, showSuccess } from "@/libs/feedback";
-import { PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
 import { queryKeys } from "@/libs/sync/query-keys";
 import type { PurchaseOutcome } from "@/platform/billing";
 import { useServices } from "@/platform/services";
@@ -48,7 +48,7 @@ export function useBilling(): Billing {
     onSuccess: (restoredPlan, previousPlan) =>
       showSuccess(
         restoredPlan === previousPlan ? "No newer purchase found" : "Purchase restored",
-        `You are on ${PLAN_LABELS[restoredPlan]}.`,
+        `You are on ${PLAN_NAMES[restoredPlan]}.`,
       ),
   });
 

@@ -1,4 +1,5 @@
-import { formatUsage, PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
+import { formatUsage } from "@/libs/plans/plan-text";
 import { joinDetails } from "@/libs/text";
 import { useAssetLoadState, useAssets } from "./use-assets";
 import { useOrganisation } from "./use-identity";
@@ -18,7 +19,7 @@ export function usePlanSummary(): string {
   const { assetCount } = usePlanUsage();
   const { isLoaded } = useAssetLoadState();
   return joinDetails(
-    PLAN_LABELS[plan],
+    PLAN_NAMES[plan],
     isLoaded && assetLimit !== null && formatUsage(assetCount, assetLimit),
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { FormFailureNotice } from "@/components/ui/form-fields";
 import { useOrganisation } from "@/hooks/use-identity";
 import { usePlanUsage } from "@/hooks/use-plan-usage";
-import { PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
 
 /** The upgrade prompt, while the plan has no room for `addedCount` more members. */
 export function MemberLimitNotice({ addedCount = 1 }: { addedCount?: number }): ReactNode {
@@ -12,6 +12,6 @@ export function MemberLimitNotice({ addedCount = 1 }: { addedCount?: number }): 
   if (addedCount <= remainingCount) return null;
 
   const subject = remainingCount === 0 ? "no one else" : `only ${remainingCount} more`;
-  const message = `${PLAN_LABELS[plan]} allows ${memberLimit} active members, so ${subject} can join.`;
+  const message = `${PLAN_NAMES[plan]} allows ${memberLimit} active members, so ${subject} can join.`;
   return <FormFailureNotice failure={{ message, isPlanLimit: true }} />;
 }

@@ -5,10 +5,10 @@ import { Notice } from "@/components/ui/notice";
 import { ScreenFooter } from "@/components/ui/screen-content";
 import type { Billing, Purchase } from "@/hooks/use-billing";
 import { describeError } from "@/libs/api/error-messages";
-import { PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
 
 function PurchaseNotice({ tier, outcome }: Purchase): ReactNode {
-  const label = PLAN_LABELS[tier];
+  const label = PLAN_NAMES[tier];
   switch (outcome) {
     case "succeeded":
       return (
@@ -65,7 +65,7 @@ function UpgradeButton({ billing, tier }: PurchaseFooterProps): ReactNode {
 
   return (
     <Button
-      label={`Upgrade to ${PLAN_LABELS[tier]}`}
+      label={`Upgrade to ${PLAN_NAMES[tier]}`}
       isLoading={status.isPending || billing.isPurchasing}
       onPress={() => billing.purchaseTier(tier)}
     />

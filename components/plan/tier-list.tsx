@@ -6,7 +6,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { SelectionMark } from "@/components/ui/selection-mark";
 import { Touchable } from "@/components/ui/touchable";
 import { useOrganisation } from "@/hooks/use-identity";
-import { describePlanLimits, PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
+import { describePlanLimits } from "@/libs/plans/plan-text";
 
 interface TierListProps {
   selectableTiers: Plan[];
@@ -23,7 +24,7 @@ export function TierList({ selectableTiers, selectedTier, onSelect }: TierListPr
     >
       {PLANS.map((tier) => {
         const rowProps = {
-          title: PLAN_LABELS[tier],
+          title: PLAN_NAMES[tier],
           subtitle: describePlanLimits(tier),
           isStrong: true,
         };

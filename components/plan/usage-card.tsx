@@ -9,7 +9,8 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { useAssetLoadState } from "@/hooks/use-assets";
 import { useOrganisation } from "@/hooks/use-identity";
 import { usePlanUsage } from "@/hooks/use-plan-usage";
-import { formatUsage, PLAN_LABELS } from "@/libs/plans/plan-text";
+import { PLAN_NAMES } from "@/libs/plan-names";
+import { formatUsage } from "@/libs/plans/plan-text";
 import { joinDetails } from "@/libs/text";
 import { BRAND_GRADIENT } from "@/libs/theme";
 
@@ -61,7 +62,7 @@ export function UsageCard(): ReactNode {
           Current plan
         </AppText>
         <AppText role="heading" variant="title" color="white">
-          {PLAN_LABELS[plan]}
+          {PLAN_NAMES[plan]}
         </AppText>
       </LinearGradient>
       <Column gap={16} style={styles.section}>

@@ -1,13 +1,6 @@
 import { PLAN_LIMITS, type Plan } from "@domain/plans";
 import { formatCount, formatNumber, joinDetails } from "@/libs/text";
 
-export const PLAN_LABELS: Record<Plan, string> = {
-  free: "Free",
-  shop: "Shop",
-  pro: "Pro",
-  unlimited: "Unlimited",
-};
-
 /** Returns "214 of 250", or "214" without a limit. */
 export function formatUsage(usedCount: number, limit: number | null): string {
   return formatNumber(usedCount) + (limit === null ? "" : ` of ${formatNumber(limit)}`);
