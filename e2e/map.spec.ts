@@ -26,7 +26,7 @@ test("acceptance check 11: a ping moves the pin over the socket", async ({ page 
 
   await sendPing({ lat: 43.651, lng: -79.383 });
 
-  // The first poll is 15 s after launch, so only the socket can meet this timeout.
+  // The timeout is below the 15 s poll interval, so that polling cannot pass this test.
   await expect(pin).toHaveAttribute("data-position", "43.651,-79.383", { timeout: 5000 });
   expect((await pin.boundingBox()).y).toBeLessThan(initialBox.y);
 });

@@ -1,4 +1,3 @@
-import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import { useIsFocused } from "expo-router";
 import {
@@ -46,10 +45,11 @@ export interface MapService {
   MapCanvas: ComponentType<MapCanvasProps>;
 }
 
-function toRegion(camera: MapCamera, size: Size): Region {
-  const [west, south, east, north] = getBounds(camera, size);
+/** The region is 1 point high, so that its width alone sets the zoom, whatever insets the map adds. */
+function toRegion(camera: MapCamera, { width }: Size): Region {
+  const [west, south, east, north] = getBounds(camera, { width, height: 1 });
   return {
-    latitude: (south + north) / 2,
+    latitude: camera.lat,
     longitude: camera.lng,
     latitudeDelta: north - south,
     longitudeDelta: Math.min(east - west, 359),
@@ -147,8 +147,8 @@ function AndroidMapCanvas(props: MapCanvasProps): ReactNode {
 export const nativeMapService: MapService =
   Platform.OS === "android"
     ? {
-        // Google Maps crashes a build that has no API key. Expo Go includes its own.
-        isAvailable: isRunningInExpoGo() || Constants.expoConfig?.extra?.hasAndroidMapsKey === true,
+        // Google Maps crashes a build that has no API key.
+        isAvailable: Constants.expoConfig?.extra?.hasAndroidMapsKey === true,
         MapCanvas: AndroidMapCanvas,
       }
     : { isAvailable: true, MapCanvas: NativeMapCanvas };

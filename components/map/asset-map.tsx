@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScanButton } from "@/components/scan/scan-button";
 import { SyncBanner } from "@/components/sync/sync-banner";
@@ -21,11 +21,13 @@ import { LocationDeniedNotice } from "./location-denied-notice";
 import { MapFilterPills } from "./map-filter-pills";
 
 const SCAN_BUTTON_CLEARANCE = { width: 140, height: 72 };
+const MIN_WIDTH_FOR_CHEVRON = 360;
 
 /** The full-screen map, with the controls that float over it. */
 export function AssetMap(): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const tabBarInset = useTabBarInset();
   const [viewport, handleViewportLayout] = useMeasuredLayout();
   const [filter, setFilter] = useState<MapFilter>("all");
@@ -93,12 +95,14 @@ export function AssetMap(): ReactNode {
       </View>
       <View style={[styles.footer, { marginLeft: left + MARGIN, marginBottom: tabBarInset }]}>
         {unlocatedAssets.length > 0 && (
-          <Pill
-            label={`${formatNumber(unlocatedAssets.length)} with no location`}
-            trailingIcon="chevron-right"
-            isFloating
-            onPress={showUnlocatedList}
-          />
+          <View style={styles.footerItem}>
+            <Pill
+              label={`${formatNumber(unlocatedAssets.length)} with no location`}
+              trailingIcon={width >= MIN_WIDTH_FOR_CHEVRON ? "chevron-right" : undefined}
+              isFloating
+              onPress={showUnlocatedList}
+            />
+          </View>
         )}
       </View>
       <ScanButton />
@@ -126,4 +130,5 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: "center",
     pointerEvents: "box-none",
   },
+  footerItem: { maxWidth: "100%" },
 }));

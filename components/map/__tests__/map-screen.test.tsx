@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { getForegroundPermissionsAsync } from "expo-location";
 import { router } from "expo-router";
 import { Linking, Platform } from "react-native";
 import MapView from "react-native-maps";
@@ -8,9 +9,14 @@ import { buildAsset } from "@/test/builders";
 import { buildScannedAsset, buildTrackedAsset, reportMapLayout } from "@/test/map";
 import { advanceTime, pressButton, renderApp } from "@/test/render-app";
 
+jest.mock("expo-location", () => ({ getForegroundPermissionsAsync: jest.fn() }));
+
+const loadPoints = jest.spyOn(Supercluster.prototype, "load");
 const services = { map: { ...nativeMapService, isAvailable: true } };
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => {
+  getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+});
 
 async function renderMap(assets) {
   const app = await renderApp({ url: "/map", assets, services });
@@ -93,7 +99,7 @@ it("lists the assets that have no position, except retired ones", async () => {
 
 it("does not rebuild the clusters as time passes", async () => {
   await renderMap([buildScannedAsset()]);
-  const loadPoints = jest.spyOn(Supercluster.prototype, "load");
+  loadPoints.mockClear();
 
   await advanceTime(16_000);
 
@@ -104,7 +110,7 @@ it("does not rebuild the clusters while the tab is hidden", async () => {
   const assets = [buildTrackedAsset()];
   const app = await renderMap(assets);
   await act(async () => router.navigate("/more"));
-  const loadPoints = jest.spyOn(Supercluster.prototype, "load");
+  loadPoints.mockClear();
 
   assets.push(buildScannedAsset());
   await app.pushChange(["assets"]);
@@ -112,10 +118,20 @@ it("does not rebuild the clusters while the tab is hidden", async () => {
   expect(loadPoints).not.toHaveBeenCalled();
 });
 
+it("shows the changes from while it was hidden on the return to the tab", async () => {
+  const assets = [buildTrackedAsset({ name: "Generator" })];
+  const app = await renderMap(assets);
+  await act(async () => router.navigate("/more"));
+  assets[0] = { ...assets[0], status: "damaged", version: 2 };
+  await app.pushChange(["assets"]);
+
+  await act(async () => router.navigate("/map"));
+
+  expect(listMarkerLabels()).toEqual(["Generator, Damaged"]);
+});
+
 it("offers Settings when the location permission is denied", async () => {
-  jest
-    .spyOn(jest.requireMock("expo-location"), "getForegroundPermissionsAsync")
-    .mockResolvedValue({ status: "denied" });
+  getForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   await renderMap([buildScannedAsset()]);
 
