@@ -116,6 +116,21 @@ test("a scan is recorded when the app is killed during the visit", async ({ page
   await expectKioskCheckOut();
 });
 
+test("a touch anywhere stops the inactivity countdown", async ({ page }) => {
+  await launchApp(page, kiosk);
+  await enterPin(page);
+  const touchTimeMs = Date.now();
+  await page.clock.setFixedTime(touchTimeMs);
+  await getText(page, "Hi, Priya Nair").click();
+  await page.clock.setFixedTime(touchTimeMs + 25_000);
+  await getText(page, "Closing in 5 seconds").waitFor();
+
+  await getText(page, "Hi, Priya Nair").click();
+
+  await expect(page.getByRole("timer")).toBeHidden();
+  await expect(getText(page, "Hi, Priya Nair")).toBeVisible();
+});
+
 test("taking another member's asset from the list checks it in, then out", async ({ page }) => {
   const lift = await createCheckedOutAsset(admin, admin, { name: "Scissor lift" });
   await launchApp(page, kiosk);

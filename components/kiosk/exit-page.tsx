@@ -10,11 +10,11 @@ import { useApiForm } from "@/hooks/use-api-form";
 import { useOrganisation } from "@/hooks/use-identity";
 import { useAppRuntime, useSessionRuntime } from "@/hooks/use-runtime";
 import { usePendingActions } from "@/hooks/use-sync-status";
-import { emailSchema } from "@/libs/forms/field-schemas";
+import { currentPasswordSchema, emailSchema } from "@/libs/forms/field-schemas";
 import { formatCount } from "@/libs/text";
 import type { KioskPageProps } from "./kiosk-page-props";
 
-const schema = z.object({ email: emailSchema, password: z.string().min(1, "Enter your password") });
+const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 // A shared device must not offer the credentials that an admin saved while setting it up.
 const NO_AUTOFILL = { autoComplete: "off", textContentType: "none" } as const;

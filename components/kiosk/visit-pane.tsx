@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { DueDateField } from "@/components/actions/due-date-field";
 import { JobNumberField } from "@/components/actions/job-number-field";
 import { AssetLoadingState } from "@/components/assets/asset-list-states";
@@ -48,9 +49,16 @@ export function VisitPane({ visit, controls, onOpenPage }: VisitPaneProps): Reac
   const updateTerms = (terms: Partial<Visit>): void =>
     controls.updateVisit((openVisit) => ({ ...openVisit, ...terms }));
 
+  // The latest scan is the first row, and it may ask a question.
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const latestTagCode = entries[0]?.tagCode;
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [latestTagCode]);
+
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <VisitHeading member={visit.member} />
         {!isLoaded && <AssetLoadingState />}
         {entries.length > 0 && (
