@@ -1,5 +1,5 @@
 import type { ApiClient } from "@/libs/api/api-client";
-import { ApiError } from "@/libs/api/errors";
+import type { ApiError } from "@/libs/api/errors";
 import { getBackoffDelayMs } from "@/libs/backoff";
 import { Observable } from "@/libs/observable";
 import type { KeyValueStorage } from "@/libs/storage";
@@ -14,6 +14,7 @@ import {
   type QueueOwner,
 } from "./queued-action";
 import type { ServerCache } from "./server-cache";
+import { isRejection, postTransaction } from "./transaction-request";
 
 interface ActionSenderOptions {
   api: ApiClient;
@@ -28,11 +29,6 @@ export interface SubmitOptions {
   coordinates?: Promise<Coordinates | null>;
   /** Kept in secure storage, apart from the queue, until the action is sent. */
   kioskPin?: string;
-}
-
-/** False for every failure after which the same request may still succeed. */
-function isRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
 /** Sends one owner's queued actions in order, each until the server accepts or rejects it. */
@@ -151,16 +147,11 @@ export class ActionSender {
 
   private async sendAction({ request, owner }: QueuedAction): Promise<void> {
     const { api, cache } = this.options;
-    const body = {
-      ...request,
-      kioskPin: isKioskOwner(owner) ? await this.pinStore.readPin(request.clientId) : undefined,
-      // A getter, because the same body is sent again after a token refresh.
-      get sentAt() {
-        return new Date().toISOString();
-      },
-    };
+    const kioskPin = isKioskOwner(owner)
+      ? await this.pinStore.readPin(request.clientId)
+      : undefined;
     try {
-      const { asset } = await api.post("/transactions", { body });
+      const { asset } = await postTransaction(api, { ...request, kioskPin });
       cache.upsertAsset(asset);
       await this.removeActions([request.clientId]);
     } catch (error) {

@@ -37,7 +37,7 @@ export function describeConflict(
 
   const statusReason = STATUS_REASONS[assetStatus];
   if (code === "invalid_transition" && statusReason) return { reason: statusReason };
-  if (!holderId) return { reason: "This was checked in in the meantime" };
+  if (!holderId) return { reason: "This has been returned since then" };
 
   const detail = `Checked out to ${getName(holderId)}`;
   if (holderId === toMemberId) return { reason: "This was already recorded", detail };
