@@ -1,13 +1,12 @@
 import { getDayEnd, type CalendarDate } from "@domain/calendar-dates";
 import { findDueDateLimit } from "@domain/due-dates";
-import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { DueDateField } from "@/components/actions/due-date-field";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/notice";
 import { useApiMutation } from "@/hooks/use-api-mutation";
-import { reservationsByAssetIdAtom } from "@/hooks/use-asset-rules";
+import { useAssetRules } from "@/hooks/use-asset-rules";
 import { useDateFormatter } from "@/hooks/use-clock";
 import { useMember } from "@/hooks/use-members";
 import { useSessionRuntime } from "@/hooks/use-runtime";
@@ -30,7 +29,7 @@ export function DueDateEditor({
 }): ReactNode {
   const { api, sender } = useSessionRuntime();
   const formatter = useDateFormatter();
-  const reservations = useAtomValue(reservationsByAssetIdAtom).get(asset.id) ?? [];
+  const reservations = useAssetRules().listReservations(asset);
   const limit = findDueDateLimit(asset, reservations, formatter.now);
   const reserverName = formatShortName(useMember(limit?.reservation.memberId));
   const isChangeable = !limit || limit.latestDueAt > formatter.now;

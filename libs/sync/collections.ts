@@ -13,7 +13,8 @@ export interface SyncPage<Item> extends Collection<Item> {
   isFullSync: boolean;
 }
 
-export type SortItems<Item> = (items: Item[], previousItems: Item[] | undefined) => Item[];
+/** Sorts or prunes a collection after a change. */
+export type NormalizeItems<Item> = (items: Item[], previousItems: Item[] | undefined) => Item[];
 
 function isNewer(incoming: Entity, cached: Entity): boolean {
   if (incoming.version !== undefined && cached.version !== undefined)
@@ -40,12 +41,12 @@ export function upsertItems<Item extends Entity>(items: Item[], incomingItems: I
 export function applySyncPage<Item extends Entity>(
   collection: Collection<Item> | undefined,
   page: SyncPage<Item>,
-  sortItems?: SortItems<Item>,
+  normalizeItems?: NormalizeItems<Item>,
 ): Collection<Item> {
   // The old cursor stays valid, and returning the same object spares a write of the cache file.
   if (collection && !page.isFullSync && page.items.length === 0) return collection;
 
   const items =
     page.isFullSync || !collection ? page.items : upsertItems(collection.items, page.items);
-  return { items: sortItems?.(items, collection?.items) ?? items, cursor: page.cursor };
+  return { items: normalizeItems?.(items, collection?.items) ?? items, cursor: page.cursor };
 }

@@ -4,6 +4,7 @@ import type { createStore, PrimitiveAtom } from "jotai/vanilla";
 import type { ApiClient } from "@/libs/api/api-client";
 import type { Asset } from "@/libs/api/types";
 import { restoreNameOrder } from "@/libs/assets/asset-order";
+import { prunePastReservations } from "@/libs/reservations/pruning";
 import {
   identityAtom,
   syncedAssetsAtom,
@@ -16,7 +17,7 @@ import {
   upsertItems,
   type Collection,
   type Entity,
-  type SortItems,
+  type NormalizeItems,
   type SyncPage,
 } from "./collections";
 import { queryKeys } from "./query-keys";
@@ -54,8 +55,11 @@ export class ServerCache {
       this.subscribeCollection(queryKeys.members, syncedMembersAtom, (since) =>
         this.api.get("/members", { query: { since } }),
       ),
-      this.subscribeCollection(queryKeys.reservations, syncedReservationsAtom, (since) =>
-        this.api.get("/reservations", { query: { since } }),
+      this.subscribeCollection(
+        queryKeys.reservations,
+        syncedReservationsAtom,
+        (since) => this.api.get("/reservations", { query: { since } }),
+        prunePastReservations,
       ),
     ];
     return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
@@ -106,7 +110,7 @@ export class ServerCache {
     queryKey: QueryKey,
     stateAtom: PrimitiveAtom<CollectionState<Item>>,
     fetchPage: (since: string | undefined) => Promise<SyncPage<Item>>,
-    sortItems?: SortItems<Item>,
+    normalizeItems?: NormalizeItems<Item>,
   ): () => void {
     const getCollection = (): Collection<Item> | undefined =>
       this.queryClient.getQueryData(queryKey);
@@ -115,7 +119,7 @@ export class ServerCache {
       structuralSharing: false,
       async queryFn() {
         const page = await fetchPage(getCollection()?.cursor);
-        return applySyncPage(getCollection(), page, sortItems);
+        return applySyncPage(getCollection(), page, normalizeItems);
       },
     });
 
