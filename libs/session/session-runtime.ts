@@ -35,6 +35,7 @@ export class SessionRuntime {
   private readonly liveUpdates: LiveUpdates;
   private unsubscribeCallbacks: (() => void)[] = [];
   private isStopped = false;
+  private isSuspended = false;
 
   constructor(
     { accessToken, refreshToken, ...identity }: Session,
@@ -58,6 +59,10 @@ export class SessionRuntime {
       secureStorage,
       owner: this.owner,
       cache: this.cache,
+      onIdle: () => {
+        // Timers stop in the background, so a delayed write would miss the results of sent actions.
+        if (this.isSuspended) void this.persister.flush();
+      },
     });
     this.liveUpdates = new LiveUpdates({
       apiUrl,
@@ -92,12 +97,14 @@ export class SessionRuntime {
   /** For the return to the foreground, and for a change of network. */
   resume(): void {
     if (this.isStopped) return;
+    this.isSuspended = false;
     this.liveUpdates.start();
     void this.syncNow();
   }
 
   /** For the move to the background, where the system may end the app without notice. */
   async suspend(): Promise<void> {
+    this.isSuspended = true;
     this.liveUpdates.stop();
     await this.persister.flush();
   }

@@ -22,6 +22,8 @@ interface ActionSenderOptions {
   owner: QueueOwner;
   secureStorage: KeyValueStorage;
   cache: Pick<ServerCache, "upsertAsset" | "refreshTopics">;
+  /** Called when the queue is empty or a retry is scheduled. */
+  onIdle: () => void;
 }
 
 export interface SubmitOptions {
@@ -116,7 +118,7 @@ export class ActionSender {
   }
 
   private async sendPendingActions(): Promise<void> {
-    const { queue, cache } = this.options;
+    const { queue, cache, onIdle } = this.options;
     const attemptedIds = new Set<string>();
     clearTimeout(this.retryTimer);
     try {
@@ -131,6 +133,7 @@ export class ActionSender {
       this.scheduleRetry();
     }
     this.runningFlush = null;
+    onIdle();
 
     const rejectedActions = queue.actions
       .getValue()

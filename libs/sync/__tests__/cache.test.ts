@@ -68,6 +68,17 @@ it("ignores the cache of another member", async () => {
   expect(device.listAssets()).toBeUndefined();
 });
 
+it("saves the result of an action at once when it arrives in the background", async () => {
+  const updatedAsset = { ...asset, status: "checked_out", version: 3 };
+  device.handlers["POST /transactions"] = () => ({ asset: updatedAsset });
+  delete device.handlers["GET /assets"];
+
+  await device.submitActions([buildDraft({ assetId: asset.id })]);
+  await device.restart();
+
+  expect(device.listAssets()).toEqual([updatedAsset]);
+});
+
 it("saves the first two pages of a paged query", async () => {
   const queryKey = queryKeys.history({});
   device.session.cache.queryClient.setQueryData(queryKey, {
