@@ -1,5 +1,6 @@
 import { formatCount, joinDetails } from "@/libs/text";
 import type { IconName, Tone } from "@/libs/theme";
+import { useUnsentPhotos } from "./use-photo-runtime";
 import { useRejectedActionCount } from "./use-queue-overview";
 import { useObservable, useSessionRuntime } from "./use-runtime";
 import { useIsOnline, usePendingActions } from "./use-sync-status";
@@ -27,22 +28,26 @@ export function useSyncSummary(): SyncSummary {
   const isOnline = useIsOnline();
   const isRetrying = useObservable(useSessionRuntime().sender.failureCount) > 0;
   const pendingCount = usePendingActions().length;
+  const photoCount = useUnsentPhotos().length;
   const rejectedCount = useRejectedActionCount();
 
   function getStatus(): SyncStatus {
     if (rejectedCount > 0) return "rejected";
     if (!isOnline) return "offline";
-    if (pendingCount === 0) return "synced";
+    if (pendingCount + photoCount === 0) return "synced";
     return isRetrying ? "delayed" : "sending";
   }
 
   const status = getStatus();
   // Beside a rejection, the count of a normal send would appear only for a moment.
-  const showsPendingCount = pendingCount > 0 && (status !== "rejected" || !isOnline || isRetrying);
+  const showsPendingCount =
+    pendingCount + photoCount > 0 && (status !== "rejected" || !isOnline || isRetrying);
+  const pendingText =
+    pendingCount > 0 ? formatCount(pendingCount, "action") : formatCount(photoCount, "photo");
   const label = joinDetails(
     !isOnline && "Offline",
     rejectedCount > 0 && `${formatCount(rejectedCount, "action needs", "actions need")} attention`,
-    showsPendingCount && `${formatCount(pendingCount, "action")} waiting`,
+    showsPendingCount && `${pendingText} waiting`,
   );
   return { status, ...STATUS_STYLES[status], label: label || "Up to date" };
 }

@@ -1,5 +1,6 @@
 import { findReassignmentBlocker, hasReceiver } from "@domain/conflicts";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { MemberField } from "@/components/members/member-picker";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -48,6 +49,8 @@ export function SettlementButtons({
   const blockerText = hasReceiver(type)
     ? describeBlocker(asset, receiver, conflict.isReturned)
     : null;
+  const isStillHeld = type === "check_in" && asset.holderId !== null;
+  const hint = isStillHeld ? "If it really is back, open it and check it in." : blockerText;
 
   return (
     <>
@@ -60,9 +63,9 @@ export function SettlementButtons({
           />
         </LabelledGroup>
       )}
-      {blockerText && (
+      {hint && (
         <AppText variant="callout" color="secondaryText">
-          {blockerText}
+          {hint}
         </AppText>
       )}
       <Row>
@@ -75,15 +78,22 @@ export function SettlementButtons({
           onPress={dismissConflict}
         />
         {receiver && !blockerText && (
-          <Button
-            label={`Give to ${formatShortName(receiver)}`}
-            isInRow
-            isLoading={pendingStatus === "reassigned"}
-            isDisabled={pendingStatus === "dismissed"}
-            onPress={() => reassignAsset(receiver.id)}
-          />
+          <Row style={styles.wideButton}>
+            {" "}
+            <Button
+              label={`Give to ${formatShortName(receiver)}`}
+              isInRow
+              isLoading={pendingStatus === "reassigned"}
+              isDisabled={pendingStatus === "dismissed"}
+              onPress={() => reassignAsset(receiver.id)}
+            />
+          </Row>
         )}
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideButton: { flex: 1.8 },
+});

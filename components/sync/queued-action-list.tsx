@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from "react";
+import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -74,7 +75,7 @@ export function QueuedActionList(): ReactNode {
       />
       <ActionGroup
         title="Conflicts"
-        footer="Conflicts stay in the history, and an admin settles them."
+        footer="Kept in the history for an admin to settle."
         actions={conflictActions}
         renderAction={(action) => <RejectedActionRow action={action} />}
       >
@@ -100,9 +101,14 @@ export function QueuedActionList(): ReactNode {
       />
       <ActionGroup
         title="Left by others"
-        footer="Each is sent when whoever made it signs in here again."
+        footer="These wait until their owner signs in here again."
         actions={otherOwnerActions}
-        renderAction={(action) => <QueuedActionRow action={action} />}
+        renderAction={(action) => (
+          <QueuedActionRow
+            action={action}
+            trailing={action.state === "failed" && <Chip label="Failed" tone="red" />}
+          />
+        )}
       />
       {otherOrganisationCount > 0 && (
         <Notice
