@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactNode {
   const pendingCount = usePendingActions().length;
 
   return (
-    <StackScreen title="Delete account">
+    <StackScreen>
       {isLastAdmin ? (
         <LastAdminState />
       ) : (

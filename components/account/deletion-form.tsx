@@ -49,10 +49,13 @@ export function DeletionForm({ target, effects, children }: DeletionFormProps): 
 
   return (
     <ScreenScrollView>
-      <Card>
-        <AppText role="heading" variant="section">
-          This cannot be undone
+      <Column gap={4}>
+        <AppText role="heading" variant="heading">
+          Delete your {target}
         </AppText>
+        <AppText color="secondaryText">This cannot be undone.</AppText>
+      </Column>
+      <Card>
         {effects.map(({ icon, text }) => (
           <Row key={icon} gap={12}>
             <Icon name={icon} />

@@ -20,10 +20,7 @@ export function MemberRow({ member, heldCount }: { member: Member; heldCount: nu
     <ListRow
       title={member.displayName + suffix}
       isStrong
-      subtitle={joinDetails(
-        member.role === "admin" && ROLE_LABELS.admin,
-        member.email ?? (member.hasPin ? "Kiosk only" : "No email or PIN"),
-      )}
+      subtitle={member.email ?? (member.hasPin ? "Kiosk only" : "No email or PIN")}
       leading={<Avatar member={member} />}
       trailing={
         <Row gap={4}>

@@ -54,7 +54,8 @@ export function InvitePanel({
         <>
           <AppText variant="row">{invite.email}</AppText>
           <AppText color="secondaryText">
-            Resending emails a new code and shows it here to share. The old code stops working.
+            Resend to email a new code, which you can also share from here. The old code stops
+            working.
           </AppText>
           <Button
             label="Resend"

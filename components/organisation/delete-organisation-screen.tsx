@@ -60,7 +60,7 @@ export function DeleteOrganisationScreen(): ReactNode {
   const members = useMembersQuery();
   const isLastAdmin = useIsLastAdmin(useCurrentMember().id);
   return (
-    <StackScreen title="Delete organisation">
+    <StackScreen>
       <QueryContent query={members}>
         {() => (isLastAdmin ? <OrganisationDeletionForm /> : <OtherAdminsState />)}
       </QueryContent>

@@ -63,9 +63,12 @@ function UpgradeButton({ billing, tier }: PurchaseFooterProps): ReactNode {
       />
     );
 
+  const isPaymentPending =
+    billing.lastPurchase?.outcome === "pending" && billing.lastPurchase.tier === tier;
   return (
     <Button
-      label={`Upgrade to ${PLAN_NAMES[tier]}`}
+      label={isPaymentPending ? "Not paid yet? Open checkout" : `Upgrade to ${PLAN_NAMES[tier]}`}
+      variant={isPaymentPending ? "secondary" : "primary"}
       isLoading={status.isPending || billing.isPurchasing}
       onPress={() => billing.purchaseTier(tier)}
     />

@@ -18,7 +18,7 @@ test("plan and each outcome of a purchase", async ({ page }) => {
   await answerDialogs(page, "Other", "Stay pending");
   await captureScreen(page, "plan-pending", getText(page, /^Waiting for payment/));
 
-  await getButton(page, "Upgrade to Shop").click();
+  await getButton(page, /Open checkout$/).click();
   await answerDialogs(page, "Succeed");
   await captureScreen(page, "plan-succeeded", getText(page, /^You are now on Shop/));
 });

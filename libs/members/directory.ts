@@ -15,7 +15,7 @@ export function isMember(entry: Member | Invite): entry is Member {
   return "displayName" in entry;
 }
 
-/** Lists the invites, the active members and the deactivated members whose name or email matches `query`. */
+/** Lists, by section, the invites and members whose name or email matches `query`. */
 export function buildDirectoryRows(
   members: Member[],
   invites: Invite[],
@@ -29,7 +29,8 @@ export function buildDirectoryRows(
 
   const entriesBySection: Record<string, (Member | Invite)[]> = {
     Invited: invites,
-    Active: members.filter(({ active }) => active),
+    Admins: members.filter(({ active, role }) => active && role === "admin"),
+    Members: members.filter(({ active, role }) => active && role === "member"),
     Deactivated: members.filter(({ active }) => !active),
   };
   return Object.entries(entriesBySection).flatMap(([title, entries]) => {
