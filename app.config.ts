@@ -3,14 +3,6 @@ import type { ExpoConfig } from "expo/config";
 const CAMERA_REASON =
   "Pegboard uses the camera to scan tags and to photograph equipment and damage.";
 
-// Expo sets NODE_ENV to "production" whenever it bundles for release.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
-if (process.env.NODE_ENV === "production" && !/^https:\/\/./.test(apiUrl)) {
-  throw new Error(
-    `EXPO_PUBLIC_API_URL must be the server's https:// address in a production build, but is "${apiUrl}".`,
-  );
-}
-
 const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
@@ -77,4 +69,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default function getAppConfig(): ExpoConfig {
+  // Expo sets NODE_ENV to "production" whenever it bundles for release.
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !/^https:\/\/./.test(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's https:// address in a production build, but is "${apiUrl}".`,
+    );
+  }
+  return config;
+}
