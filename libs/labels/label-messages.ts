@@ -10,7 +10,7 @@ const DIRECTIONS = { x: ["left", "right"], y: ["up", "down"] } as const;
 export function describeLayout(layout: LabelLayout): string {
   return joinDetails(
     layout.sizeName,
-    layout.medium !== "Roll" && `${getSlotCount(layout)} a sheet`,
+    layout.medium !== "Roll" && `${getSlotCount(layout)} per sheet`,
   );
 }
 
