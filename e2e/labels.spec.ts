@@ -1,4 +1,5 @@
-import { createAsset, createOrganisation, fetchAsset } from "./support/api";
+import { DEV_ENVIRONMENT } from "../server/dev/environment";
+import { callApi, createAsset, createOrganisation, fetchAsset } from "./support/api";
 import {
   expect,
   getButton,
@@ -10,8 +11,9 @@ import {
   test,
 } from "./support/app";
 import { showImage } from "./support/camera";
+import { chooseImportFile } from "./support/imports";
 import { downloadPdf, listExpectedSlots, readLabel, selectLayout } from "./support/labels";
-import { rasterizePage, renderPng } from "./support/pdf";
+import { rasterizePage, readPdfInfo, renderPng } from "./support/pdf";
 
 let admin;
 
@@ -22,6 +24,15 @@ test.beforeEach(async () => {
 async function previewAllLabels(page) {
   await getButton(page, "Select all").click();
   await getButton(page, /^Preview \d+ label/).click();
+}
+
+async function importAndOpenLabels(page, assetCount) {
+  const names = Array.from({ length: assetCount }, (_, index) => `Ladder ${index + 1}`);
+  await launchApp(page, admin, "/admin/import");
+  await chooseImportFile(page, ["Name", ...names].join("\n"));
+  await getButton(page, "Preview").click();
+  await getButton(page, /^Import [\d,]+ assets/).click();
+  await getButton(page, "Print labels").click();
 }
 
 test("acceptance check 2: a printed label is scanned and checked out with a job number", async ({
@@ -78,4 +89,39 @@ test("the layout and its offset are remembered after a restart", async ({ page }
 
   await expect(getButton(page, "Layout Dymo 30334")).toBeVisible();
   await expect(getButton(page, "Alignment 0.5 mm right · 0.5 mm up")).toBeVisible();
+});
+
+test("only the assets of an import are selected after it", async ({ page }) => {
+  await createAsset(admin, { name: "Hammer drill" });
+
+  await importAndOpenLabels(page, 2);
+  await getButton(page, "All").click();
+
+  await expect(page.getByRole("checkbox", { checked: false })).toHaveText([/Hammer drill/]);
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/Ladder 1/, /Ladder 2/]);
+});
+
+test("1,000 imported assets print on 34 sheets", async ({ page, secondPage }) => {
+  await callApi({ accessToken: DEV_ENVIRONMENT.BILLING_SECRET }, "POST", "/billing/plan", {
+    orgId: admin.organisation.id,
+    plan: "pro",
+  });
+  await importAndOpenLabels(page, 1000);
+  await getButton(page, "Preview 1,000 labels").click();
+  await selectLayout(page, "Avery 5160");
+
+  const pdf = await downloadPdf(page, secondPage);
+
+  expect(readPdfInfo(pdf).pageCount).toBe(34);
+});
+
+test("an asset's screen prints that one label", async ({ page, secondPage }) => {
+  await createAsset(admin, { name: "Drill" });
+  const ladder = await createAsset(admin, { name: "Ladder" });
+  await launchApp(page, admin, `/assets/${ladder.id}`);
+
+  await getButton(page, "Print label").click();
+  await downloadPdf(page, secondPage);
+
+  await expect(secondPage.locator(".name")).toHaveText(["Ladder"]);
 });

@@ -1,6 +1,6 @@
-import { readFile } from "node:fs/promises";
 import { getButton } from "./app";
 import { readQrCode } from "./barcodes";
+import { readSharedFile } from "./imports";
 import { cropRaster, DOTS_PER_MM, printHtml } from "./pdf";
 
 const LETTER = [215.9, 279.4];
@@ -55,7 +55,5 @@ export async function selectLayout(page, name) {
 
 /** Presses Share PDF. The preview downloads the HTML, which `printPage` converts as a phone would. */
 export async function downloadPdf(page, printPage) {
-  const download = page.waitForEvent("download");
-  await getButton(page, "Share PDF").click();
-  return printHtml(printPage, await readFile(await (await download).path(), "utf8"));
+  return printHtml(printPage, await readSharedFile(page, "Share PDF"));
 }
