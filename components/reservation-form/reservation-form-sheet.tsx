@@ -47,7 +47,7 @@ export function ReservationFormSheet(): ReactNode {
   const range = dates && toTimeRange(dates, times, formatter);
 
   return (
-    <FormSheet title="New reservation" form={form}>
+    <FormSheet title="Reserve" form={form}>
       {!isOnline && !form.failure && (
         <Notice tone="grey" icon="cloud-off-outline" message="Reserving needs a connection." />
       )}
@@ -61,7 +61,8 @@ export function ReservationFormSheet(): ReactNode {
       <Column gap={6}>
         <FieldMessage
           error={errors.dates?.message}
-          hint={range ? formatTimeRange(range, formatter) : "Tap the first day, then the last."}
+          value={range && formatTimeRange(range, formatter)}
+          hint="Tap the first day, then the last."
         />
         <Card isFlush style={{ padding: 6 }}>
           <MonthCalendar
