@@ -14,7 +14,7 @@ const CONFLICT_RESPONSE = buildErrorResponse(409, "invalid_transition", {
 async function checkOutAsset(postTransaction, services = {}) {
   const app = await renderApp({
     assets: [asset],
-    handlers: { "POST /transactions": postTransaction, "GET /digest": () => ({ isEnabled: false }) },
+    handlers: { "POST /transactions": postTransaction },
     services,
   });
   await pressButton("Scan");
