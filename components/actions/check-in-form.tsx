@@ -21,7 +21,8 @@ export function CheckInForm({ asset, actions }: ActionFormProps): ReactNode {
 
   return (
     <>
-      <NotesField value={notes} onChangeText={setNotes} />
+      {/* Makes room for the description above the keyboard. A typed note is still sent. */}
+      {!isDamaged && <NotesField value={notes} onChangeText={setNotes} />}
       <View style={{ backgroundColor, borderRadius: RADII.input }}>
         <SwitchRow title="It came back damaged" value={isDamaged} onChange={setIsDamaged} />
       </View>

@@ -13,6 +13,8 @@ export function DamageFields({ form }: { form: DamageForm }): ReactNode {
         isLabelHidden={false}
         placeholder="Cracked housing, frayed cord…"
         multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={form.description}
         error={form.descriptionError}
         onChangeText={form.setDescription}

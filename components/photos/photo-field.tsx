@@ -13,7 +13,7 @@ import type { PhotoSource } from "@/libs/photos/photo-picker";
 import { RADII } from "@/libs/theme";
 import { RemovablePhoto } from "./removable-photo";
 
-const TILE_SIZE = 66;
+const TILE_SIZE = 62;
 
 const SOURCE_BUTTONS = {
   camera: { icon: "camera-outline", label: "Camera" },

@@ -11,6 +11,7 @@ import { useUnresolvedReports } from "@/hooks/use-damage-reports";
 import { REPORT_STATUS_STYLES, type DamageReport } from "@/libs/damage/reports";
 import { formatNumber } from "@/libs/text";
 import { RepairActions } from "./repair-actions";
+import { RepairSkeleton } from "./repair-skeleton";
 import { ReportList } from "./report-list";
 import { ResolvePanel } from "./resolve-panel";
 import { ResolvedReports } from "./resolved-reports";
@@ -70,7 +71,7 @@ export function RepairQueueScreen(): ReactNode {
         {filter === "resolved" ? (
           <ResolvedReports />
         ) : (
-          <QueryContent query={query}>
+          <QueryContent query={query} skeleton={<RepairSkeleton />}>
             {(reports) => (
               <ReportList
                 key={filter}

@@ -58,6 +58,8 @@ export function ResolvePanel({ report, onClose }: ResolvePanelProps): ReactNode 
         isLabelHidden={false}
         placeholder="What was done (optional)"
         multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={resolutionNote}
         onChangeText={(text) => setNotesByReportId({ ...notesByReportId, [report.id]: text })}
       />

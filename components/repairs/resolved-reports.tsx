@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { IconCaption } from "@/components/damage/icon-caption";
+import { AppText } from "@/components/ui/app-text";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Notice } from "@/components/ui/notice";
+import { Column } from "@/components/ui/layout";
 import { QueryContent } from "@/components/ui/query-content";
 import { useDateFormatter } from "@/hooks/use-clock";
 import { useResolvedReports } from "@/hooks/use-damage-reports";
@@ -8,20 +10,25 @@ import { useMember } from "@/hooks/use-members";
 import type { DamageReport } from "@/libs/damage/reports";
 import { formatShortName } from "@/libs/member-names";
 import { joinDetails } from "@/libs/text";
+import { RepairSkeleton } from "./repair-skeleton";
 import { ReportList } from "./report-list";
 
-function ResolutionNotice({ report }: { report: DamageReport }): ReactNode {
+function ResolutionSummary({ report }: { report: DamageReport }): ReactNode {
   const formatter = useDateFormatter();
   const resolver = useMember(report.resolverId);
   const age = report.resolvedAt && formatter.formatAge(report.resolvedAt);
-  if (!report.resolverId)
-    return (
-      <Notice tone="grey" icon="archive-outline" message={joinDetails("Asset retired", age)} />
-    );
+  const summary = report.resolverId ? `Resolved by ${formatShortName(resolver)}` : "Asset retired";
 
-  const summary = joinDetails(`Resolved by ${formatShortName(resolver)}`, age);
-  const message = report.resolutionNote ? `${summary}\n${report.resolutionNote}` : summary;
-  return <Notice tone="green" icon="check-circle-outline" message={message} />;
+  return (
+    <Column gap={6}>
+      <IconCaption
+        icon={report.resolverId ? "check-circle" : "archive-outline"}
+        color={report.resolverId ? "green" : "grey"}
+        text={joinDetails(summary, age)}
+      />
+      {report.resolutionNote ? <AppText variant="callout">{report.resolutionNote}</AppText> : null}
+    </Column>
+  );
 }
 
 export function ResolvedReports(): ReactNode {
@@ -32,11 +39,11 @@ export function ResolvedReports(): ReactNode {
   }
 
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={<RepairSkeleton />}>
       {(reports) => (
         <ReportList
           reports={reports}
-          renderFooter={(report) => <ResolutionNotice report={report} />}
+          renderFooter={(report) => <ResolutionSummary report={report} />}
           isLoadingMore={query.isFetchingNextPage}
           onEndReached={loadNextPage}
           emptyState={

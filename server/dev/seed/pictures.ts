@@ -15,7 +15,7 @@ function drawDial(x: number, color: string): string {
   return `<g transform="translate(${x} 110)">
     <rect x="-8" y="40" width="16" height="34" fill="#B08A3C"/>
     <circle r="52" fill="${color}"/><circle r="42" fill="#FAFAF7"/>
-    <circle r="34" fill="none" stroke="#333" stroke-width="7" stroke-dasharray="1.5 7.4"/>
+    <circle r="34" fill="none" stroke="#333" stroke-width="7" stroke-dasharray="1.5 7.4" stroke-linecap="butt"/>
     <path d="M0 0L-20 -22" stroke="#222" stroke-width="3"/><circle r="5" fill="#222"/></g>`;
 }
 
