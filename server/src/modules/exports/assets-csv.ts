@@ -18,8 +18,12 @@ const STATUS_LABELS: Record<StoredStatus, string> = {
 /** Omits retired assets, which an import of the file would make available again. */
 export async function createAssetsCsv(db: Executor, orgId: string): Promise<CsvDocument> {
   const { timeZone } = await getOrganisation(db, orgId);
+  const { name, tagCode, category, serial, notes, codeFormat, status, jobNumber, dueAt } = assets;
   const rows = await db
-    .select({ asset: assets, holderName: members.displayName })
+    .select({
+      asset: { name, tagCode, category, serial, notes, codeFormat, status, jobNumber, dueAt },
+      holderName: members.displayName,
+    })
     .from(assets)
     .leftJoin(members, and(eq(members.orgId, assets.orgId), eq(members.id, assets.holderId)))
     .where(and(eq(assets.orgId, orgId), ne(assets.status, "retired")))

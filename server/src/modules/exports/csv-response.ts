@@ -4,7 +4,7 @@ import { stringify, type Options } from "csv-stringify/sync";
 import type { Response } from "express";
 import { escapeCellText } from "../../domain/spreadsheet-text.ts";
 
-const ROWS_PER_CHUNK = 500;
+const ROWS_PER_CHUNK = 250;
 
 const CSV_OPTIONS: Options = {
   record_delimiter: "windows",

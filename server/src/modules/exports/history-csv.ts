@@ -10,7 +10,8 @@ import type { Transaction } from "../transactions/schemas.ts";
 import type { CsvDocument, CsvRow } from "./csv-response.ts";
 import { createLocalTimeFormatter } from "./local-time.ts";
 
-const PAGE_SIZE = 1000;
+// Larger pages outlive the young generation of the heap, which raises the peak memory.
+const PAGE_SIZE = 250;
 
 const ACTION_LABELS: Record<TransactionType, string> = {
   check_out: "Check out",

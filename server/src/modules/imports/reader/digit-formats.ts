@@ -5,12 +5,13 @@ import { Parser } from "saxen";
 // A cell that shows the tag 00412 often holds the number 412 with the number format 00000.
 // read-excel-file returns only the number, so this module reads such formats from the workbook.
 
-// At least two zeros, with any literal text around them: 00000, 000\-000 or "PB-"0000.
+// Quoted text, an escaped character, a digit position or a separator.
 const FORMAT_TOKEN = /"[^"]*"|\\.|[0 -]/g;
 
 type Attributes = Partial<Record<string, string>>;
 type VisitElement = (tagName: string, attributes: Attributes) => void;
 
+/** At least two zeros, with any literal text around them: `00000`, `000\-000` or `"PB-"0000`. */
 function isDigitFormat(format: string): boolean {
   const tokens = format.match(FORMAT_TOKEN) ?? [];
   return tokens.join("") === format && tokens.filter((token) => token === "0").length > 1;

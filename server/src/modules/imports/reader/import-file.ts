@@ -1,16 +1,30 @@
-import { ValidationError } from "../../../http/errors.ts";
+import { ApiError, ValidationError } from "../../../http/errors.ts";
 import type { Layout, ReadOptions } from "../schemas.ts";
 import { parseAssetRow, type ParsedRow } from "./asset-rows.ts";
-import { readCsv } from "./csv.ts";
 import { findHeaderRow, hasNameHeader } from "./headers.ts";
 import { resolveMapping, suggestMapping } from "./mapping.ts";
 import type { Sheet } from "./sheet.ts";
 import { describeLeadingRows, extractTable } from "./table.ts";
-import { isWorkbook, readWorkbook } from "./workbook.ts";
+
+const ZIP_SIGNATURE = "504b0304";
+// The container of .xls files, and of .xlsx files that have a password.
+const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
 
 export interface ImportFile {
   layout: Layout;
   rows: ParsedRow[];
+}
+
+/** Tells the format by content, because pickers report names and media types unreliably. */
+async function loadSheets(file: Buffer, { encoding }: ReadOptions): Promise<Sheet[]> {
+  const signature = file.toString("hex", 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    const message = "file is an .xls or password-protected workbook: save it as .xlsx or CSV";
+    throw new ApiError(422, "unsupported_workbook", message);
+  }
+  // Each file starts a new process, so loading only one format's libraries shortens every request.
+  if (signature === ZIP_SIGNATURE) return (await import("./workbook.ts")).readWorkbook(file);
+  return [(await import("./csv.ts")).readCsv(file, encoding)];
 }
 
 function selectSheet(sheets: Sheet[], sheetName: string | undefined): Sheet {
@@ -23,9 +37,8 @@ function selectSheet(sheets: Sheet[], sheetName: string | undefined): Sheet {
   return sheet;
 }
 
-/** Tells a workbook from CSV by content, because pickers report names and media types unreliably. */
 export async function readImportFile(file: Buffer, options: ReadOptions = {}): Promise<ImportFile> {
-  const sheets = isWorkbook(file) ? await readWorkbook(file) : [readCsv(file, options.encoding)];
+  const sheets = await loadSheets(file, options);
   const sheet = selectSheet(sheets, options.sheetName);
   const table = extractTable(sheet.rows, options.headerRowNumber);
   const mapping = options.mapping

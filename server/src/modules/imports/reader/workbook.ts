@@ -1,22 +1,10 @@
 import readXlsxFile, { type CellValue } from "read-excel-file/node";
 import { getColumnLetters } from "../../../domain/imports.ts";
-import { ApiError } from "../../../http/errors.ts";
 import { applyDigitFormat, readDigitFormats } from "./digit-formats.ts";
 import { NotATableError } from "./errors.ts";
 import { countValues, normalizeLineEnds, type Sheet } from "./sheet.ts";
 
-const ZIP_SIGNATURE = "504b0304";
-// The container of .xls files, and of .xlsx files that have a password.
-const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
 const EXCEL_PRECISION = 15;
-
-function getSignature(file: Buffer): string {
-  return file.toString("hex", 0, 4);
-}
-
-export function isWorkbook(file: Buffer): boolean {
-  return [ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE].includes(getSignature(file));
-}
 
 function formatNumber(storedText: string): string {
   const value = Number(storedText);
@@ -51,10 +39,6 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
 
 /** Returns the sheets that have values. */
 export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
-  if (getSignature(file) === COMPOUND_FILE_SIGNATURE) {
-    const message = "file is an .xls or password-protected workbook: save it as .xlsx or CSV";
-    throw new ApiError(422, "unsupported_workbook", message);
-  }
   const sheets = await readSheets(file).catch((error: Error) => {
     throw new NotATableError(error.message);
   });
