@@ -78,6 +78,16 @@ it("refreshes the preview when the plan changes", async () => {
   expect(app.listRequests("POST /assets/import")).toHaveLength(2);
 });
 
+it("opens Labels from the last step", async () => {
+  const app = await renderWithFile();
+  await pressButton("Preview");
+  await pressButton("Import 1 asset");
+
+  await pressButton("Print labels");
+
+  expect(app.getPathname()).toBe("/admin/labels");
+});
+
 it("retries a failed import with the same clientId", async () => {
   const importAssets = jest.fn(() => result);
   const app = await renderWithFile({ "POST /assets/import": importAssets });
