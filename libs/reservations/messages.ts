@@ -8,6 +8,7 @@ import { formatShortName } from "@/libs/member-names";
 import { formatCount } from "@/libs/text";
 
 const MAX_NAMED_OVERLAP_COUNT = 3;
+const MAX_NAME_LENGTH = 32;
 
 type NamedMember = { displayName: string } | undefined;
 
@@ -59,6 +60,14 @@ export function describeAvailabilityRisk(
   return isOverdue(asset, now) ? `${formatShortName(holder)} has it, and it is overdue.` : null;
 }
 
+/** A form's failure notice does not scroll, so whole 200-character names would hide the form. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters.slice(0, MAX_NAME_LENGTH).join("")}…`
+    : name;
+}
+
 export function createReservationErrorMessages(formatter: DateFormatter): ErrorMessages {
   return {
     asset_retired: ({ assetName }) => `${assetName} is retired, so it cannot be reserved.`,
@@ -71,7 +80,7 @@ export function createReservationErrorMessages(formatter: DateFormatter): ErrorM
         .slice(0, MAX_NAMED_OVERLAP_COUNT)
         .map(
           ({ assetName, memberName, ...period }) =>
-            `${assetName}: ${describeBusyPeriod(period, { displayName: memberName }, formatter)}`,
+            `${truncateName(assetName)}: ${describeBusyPeriod(period, { displayName: truncateName(memberName) }, formatter)}`,
         );
       const otherCount = overlaps.length - lines.length;
       if (otherCount > 0)
