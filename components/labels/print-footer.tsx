@@ -62,7 +62,7 @@ export function PrintFooter({ job, printLabel, labelCount = 1 }: PrintFooterProp
           isInRow
           isLoading={isSharing}
           isDisabled={labelCount === 0 || isPrinting}
-          onPress={() => startJob("share")}
+          onPress={() => void startJob("share")}
         />
         <Button
           label={printLabel}
@@ -70,7 +70,7 @@ export function PrintFooter({ job, printLabel, labelCount = 1 }: PrintFooterProp
           isInRow
           isLoading={isPrinting}
           isDisabled={labelCount === 0 || isSharing}
-          onPress={() => startJob("printer")}
+          onPress={() => void startJob("printer")}
         />
       </Row>
     </ScreenFooter>

@@ -17,6 +17,7 @@ export function ScaledPaper({ size, maxWidth, style, children }: ScaledPaperProp
   return (
     <View style={[styles.container, { maxWidth }]}>
       <View
+        testID="paper"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[styles.paper, { aspectRatio: size.width / size.height }, style]}
       >
