@@ -4,6 +4,7 @@ import { organisations } from "../../src/db/schema/organisations.ts";
 import { createLogger } from "../../src/logger.ts";
 import { seedConflict } from "./conflict.ts";
 import { seedDamageReports } from "./damage-reports.ts";
+import { seedInvite } from "./invite.ts";
 import { seedKiosks } from "./kiosks.ts";
 import { seedReservations } from "./reservations.ts";
 import { seedShop } from "./shop.ts";
@@ -21,6 +22,7 @@ export async function seedDatabase(databaseUrl: string): Promise<void> {
       await seedReservations(tx, shop);
       await seedTrackers(tx, shop);
       await seedKiosks(tx, shop);
+      await seedInvite(tx, shop);
       await seedConflict(tx, shop);
     });
   } finally {
