@@ -1,6 +1,7 @@
 import { FIELD_LIMITS } from "@domain/limits";
 import { CODE_FORMATS } from "@domain/tag-codes";
 import { useState } from "react";
+import { v4 as generateUuid } from "uuid";
 import { z } from "zod";
 import type { ErrorMessages } from "@/libs/api/error-messages";
 import type { Asset } from "@/libs/api/types";
@@ -51,6 +52,7 @@ export function useAssetForm(
   const { api, cache } = useSessionRuntime();
   const { photos } = useServices();
   const [defaultValues] = useState(getDefaultValues(asset, scannedCode));
+  const [clientId] = useState(() => generateUuid());
   const [assetId, setAssetId] = useState(asset?.id);
   const [areFieldsSaved, setAreFieldsSaved] = useState(false);
 
@@ -68,7 +70,7 @@ export function useAssetForm(
       setAreFieldsSaved(false);
       const savedAsset = assetId
         ? await api.patch("/assets/{id}", { path: { id: assetId }, body })
-        : await api.post("/assets", { body });
+        : await api.post("/assets", { body: { ...body, clientId } });
       cache.upsertAsset(savedAsset);
       setAssetId(savedAsset.id);
       setAreFieldsSaved(true);

@@ -9,6 +9,7 @@ CREATE TABLE "asset_imports" (
 CREATE TABLE "assets" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
+	"client_id" uuid,
 	"name" text NOT NULL,
 	"category" text DEFAULT '' NOT NULL,
 	"tag_code" text NOT NULL,
@@ -319,6 +320,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_asset_fk" FOREIGN KEY ("
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_actor_fk" FOREIGN KEY ("org_id","actor_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_from_member_fk" FOREIGN KEY ("org_id","from_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_member_fk" FOREIGN KEY ("org_id","to_member_id") REFERENCES "public"."members"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "assets_client_id_key" ON "assets" USING btree ("org_id","client_id") WHERE "assets"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "assets_sync_index" ON "assets" USING btree ("org_id","sync_xid");--> statement-breakpoint
 CREATE INDEX "assets_photo_index" ON "assets" USING btree ("org_id","photo_id") WHERE "assets"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "conflicts_status_index" ON "conflicts" USING btree ("org_id","status");--> statement-breakpoint

@@ -8,6 +8,7 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 import { STORED_STATUSES } from "../../domain/asset-status.ts";
@@ -23,6 +24,8 @@ export const assets = pgTable(
   "assets",
   {
     ...entityColumns,
+    /** From the request that created the asset, if it gave one. */
+    clientId: uuid(),
     name: text().notNull(),
     category: text().notNull().default(""),
     tagCode: text().notNull(),
@@ -56,6 +59,9 @@ export const assets = pgTable(
     referenceWithinOrg("assets_holder_fk", [table.orgId, table.holderId], members),
     referenceWithinOrg("assets_photo_fk", [table.orgId, table.photoId], photos),
     unique(TAG_CONSTRAINT).on(table.orgId, table.normalizedTagCode),
+    uniqueIndex("assets_client_id_key")
+      .on(table.orgId, table.clientId)
+      .where(sql`${table.clientId} is not null`),
     index("assets_sync_index").on(table.orgId, table.syncXid),
     index("assets_photo_index")
       .on(table.orgId, table.photoId)

@@ -11,7 +11,7 @@ import { NotFoundError } from "../../http/errors.ts";
 import type { SyncPage } from "../../http/schemas.ts";
 import type { Asset } from "./schemas.ts";
 
-const { normalizedTagCode, syncXid, ...publicColumns } = getTableColumns(assets);
+const { clientId, normalizedTagCode, syncXid, ...publicColumns } = getTableColumns(assets);
 
 function selectAssets(db: Executor, condition: SQL | undefined) {
   const tracker = {

@@ -55,7 +55,7 @@ export const tagCodeSchema = z
   .overwrite((value) => sanitizeTagCode(value).toWellFormed())
   .max(FIELD_LIMITS.tagCode);
 
-export const createAssetBodySchema = z.object({
+export const assetFieldsSchema = z.object({
   name: nameSchema,
   category: createTextSchema(FIELD_LIMITS.category).optional(),
   tagCode: tagCodeSchema.nullish().describe("Generated when omitted or blank."),
@@ -63,9 +63,13 @@ export const createAssetBodySchema = z.object({
   serial: createOptionalTextSchema(FIELD_LIMITS.serial),
   notes: createOptionalTextSchema(FIELD_LIMITS.notes),
 });
+
+export const createAssetBodySchema = assetFieldsSchema.extend({
+  clientId: idSchema.optional().describe("A repeated clientId updates the asset that it created."),
+});
 export type CreateAssetBody = z.output<typeof createAssetBodySchema>;
 
-export const updateAssetBodySchema = createAssetBodySchema
+export const updateAssetBodySchema = assetFieldsSchema
   .extend({ tagCode: tagCodeSchema.describe("A blank value generates a new tag.") })
   .partial();
 export type UpdateAssetBody = z.output<typeof updateAssetBodySchema>;

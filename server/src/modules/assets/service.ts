@@ -1,5 +1,6 @@
+import { and, eq } from "drizzle-orm";
 import { NOW } from "../../db/columns.ts";
-import { runInTransaction } from "../../db/database.ts";
+import { runInTransaction, type Executor } from "../../db/database.ts";
 import { getFirstRow, matchRow } from "../../db/rows.ts";
 import { assets } from "../../db/schema/assets.ts";
 import type { Dependencies } from "../../dependencies.ts";
@@ -15,23 +16,59 @@ import { getAsset } from "./queries.ts";
 import type { Asset, CreateAssetBody, UpdateAssetBody } from "./schemas.ts";
 import { allocateTag } from "./tags.ts";
 
+/** The caller holds the organisation's lock. */
+async function writeFields(
+  tx: Executor,
+  orgId: string,
+  assetId: string,
+  fields: UpdateAssetBody,
+): Promise<void> {
+  await lockAsset(tx, orgId, assetId);
+  const tag =
+    fields.tagCode === undefined ? {} : await allocateTag(tx, orgId, fields.tagCode, assetId);
+  await tx
+    .update(assets)
+    .set({ ...fields, ...tag })
+    .where(matchRow(assets, orgId, assetId));
+}
+
+async function findCreatedAssetId(
+  tx: Executor,
+  orgId: string,
+  clientId: string,
+): Promise<string | undefined> {
+  const [asset] = await tx
+    .select({ id: assets.id })
+    .from(assets)
+    .where(and(eq(assets.orgId, orgId), eq(assets.clientId, clientId)));
+  return asset?.id;
+}
+
 export async function createAsset(
   { db, changes }: Dependencies,
   orgId: string,
   body: CreateAssetBody,
 ): Promise<Asset> {
-  const { id } = await runInTransaction(db, async (tx) => {
-    await assertAssetCapacity(tx, await lockOrganisation(tx, orgId));
+  const assetId = await runInTransaction(db, async (tx) => {
+    const organisation = await lockOrganisation(tx, orgId);
+    const createdId = body.clientId && (await findCreatedAssetId(tx, orgId, body.clientId));
+    if (createdId) {
+      // After a lost reply, the admin may have edited the form before saving it again.
+      await writeFields(tx, orgId, createdId, { ...body, tagCode: body.tagCode || undefined });
+      return createdId;
+    }
+
+    await assertAssetCapacity(tx, organisation);
     const tag = await allocateTag(tx, orgId, body.tagCode);
     return getFirstRow(
       await tx
         .insert(assets)
         .values({ ...body, ...tag, orgId })
         .returning({ id: assets.id }),
-    );
+    ).id;
   });
   changes.publish(orgId, ["assets"]);
-  return getAsset(db, orgId, id);
+  return getAsset(db, orgId, assetId);
 }
 
 export async function updateAsset(
@@ -44,13 +81,7 @@ export async function updateAsset(
 
   await runInTransaction(db, async (tx) => {
     await lockOrganisation(tx, orgId);
-    await lockAsset(tx, orgId, assetId);
-    const tag =
-      body.tagCode === undefined ? {} : await allocateTag(tx, orgId, body.tagCode, assetId);
-    await tx
-      .update(assets)
-      .set({ ...body, ...tag })
-      .where(matchRow(assets, orgId, assetId));
+    await writeFields(tx, orgId, assetId, body);
   });
   changes.publish(orgId, ["assets"]);
   return getAsset(db, orgId, assetId);

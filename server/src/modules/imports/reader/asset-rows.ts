@@ -3,7 +3,7 @@ import type { AssetRow } from "../../../db/schema/assets.ts";
 import type { ImportField } from "../../../domain/imports.ts";
 import { FIELD_LIMITS } from "../../../domain/limits.ts";
 import { isScientificNotation, unescapeCellText } from "../../../domain/spreadsheet-text.ts";
-import { createAssetBodySchema, type CreateAssetBody } from "../../assets/schemas.ts";
+import { assetFieldsSchema, type CreateAssetBody } from "../../assets/schemas.ts";
 import type { Mapping, RowIssue } from "../schemas.ts";
 import type { SheetRow } from "./sheet.ts";
 
@@ -86,7 +86,7 @@ export function parseAssetRow(
   mapping: Mapping,
 ): ParsedRow {
   const name = getText(row, mapping.name);
-  const { data, error } = createAssetBodySchema.safeParse({
+  const { data, error } = assetFieldsSchema.safeParse({
     name,
     tagCode: getText(row, mapping.tagCode),
     category: getText(row, mapping.category),
