@@ -11,6 +11,7 @@ import type { z } from "zod";
 import { describeError, type ErrorMessages } from "@/libs/api/error-messages";
 import { ApiError, isPlanLimitError } from "@/libs/api/errors";
 import { playHaptic } from "@/libs/feedback";
+import { useIdentity } from "./use-identity";
 
 interface ApiFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
@@ -48,6 +49,8 @@ export function useApiForm<Values extends FieldValues>({
   });
   const { isDirty, isSubmitting } = form.formState;
   const [failure, setFailure] = useState<FormFailure | null>(null);
+  const plan = useIdentity()?.organisation.plan;
+  const [submittedPlan, setSubmittedPlan] = useState(plan);
   const [isSaved, setIsSaved] = useState(false);
 
   function showFailure(error: unknown): void {
@@ -66,6 +69,7 @@ export function useApiForm<Values extends FieldValues>({
 
   async function sendValues(values: Values): Promise<void> {
     setFailure(null);
+    setSubmittedPlan(plan);
     try {
       await onSubmit(values);
       setIsSaved(true);
@@ -78,5 +82,13 @@ export function useApiForm<Values extends FieldValues>({
     if (!isSubmitting) void form.handleSubmit(sendValues)();
   }
 
-  return { ...form, submit, isDirty, isSubmitting, isSaved, failure };
+  // The form stays open while the admin upgrades, and must not still say that the plan is full.
+  return {
+    ...form,
+    submit,
+    isDirty,
+    isSubmitting,
+    isSaved,
+    failure: plan === submittedPlan ? failure : null,
+  };
 }

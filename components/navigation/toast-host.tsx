@@ -16,6 +16,7 @@ export function ToastHost(): ReactNode {
         error: <Icon name="alert-circle" color="red" />,
       }}
       toastOptions={{
+        toastContainerStyle: { maxWidth: 480, alignSelf: "center" },
         style: { backgroundColor: palette.card, borderColor: palette.separator, borderWidth: 1 },
         titleStyle: { ...TEXT_STYLES.row, fontWeight: "normal", color: palette.text },
         descriptionStyle: { ...TEXT_STYLES.callout, color: palette.secondaryText },
