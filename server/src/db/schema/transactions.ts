@@ -18,8 +18,6 @@ import { assets } from "./assets.ts";
 import { members } from "./members.ts";
 import { entityColumns } from "./organisations.ts";
 
-export const CLIENT_ID_CONSTRAINT = "transactions_client_id_key";
-
 /** The append-only history. */
 export const transactions = pgTable(
   "transactions",
@@ -51,7 +49,7 @@ export const transactions = pgTable(
     referenceWithinOrg("transactions_actor_fk", [table.orgId, table.actorId], members),
     referenceWithinOrg("transactions_from_member_fk", [table.orgId, table.fromMemberId], members),
     referenceWithinOrg("transactions_to_member_fk", [table.orgId, table.toMemberId], members),
-    unique(CLIENT_ID_CONSTRAINT).on(table.orgId, table.clientId),
+    unique("transactions_client_id_key").on(table.orgId, table.clientId),
     index("transactions_time_index").on(table.orgId, table.at, table.sequence),
     index("transactions_asset_index").on(table.assetId, table.at, table.sequence),
     index("transactions_actor_index").on(table.actorId, table.at, table.sequence),

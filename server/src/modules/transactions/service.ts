@@ -1,6 +1,4 @@
 import { runInTransaction, type Database, type Executor } from "../../db/database.ts";
-import { getViolatedConstraint } from "../../db/rows.ts";
-import { CLIENT_ID_CONSTRAINT } from "../../db/schema/transactions.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { findRejection, type ConflictDetails } from "../../domain/action-rules.ts";
 import { hasReceiver } from "../../domain/conflicts.ts";
@@ -37,10 +35,7 @@ async function storeAction(
   body: TransactionBody,
   at: string,
 ): Promise<Transaction> {
-  // The lock comes first, so a concurrent repeat of this clientId waits and then finds the row.
   const asset = await lockAsset(tx, orgId, body.assetId);
-  const existing = await findTransactionByClientId(tx, orgId, body.clientId);
-  if (existing) return existing;
 
   const actorId = actor?.id ?? null;
   const entry = { ...body, at, actorId, viaKiosk, toMemberId: getReceiverId(body, actorId) };
@@ -80,9 +75,10 @@ async function storeActionOnce(
   try {
     return await runInTransaction(db, (tx) => storeAction(tx, requester, body, at));
   } catch (error) {
-    // The same clientId was sent concurrently for another asset. The second attempt finds its row.
-    if (getViolatedConstraint(error) !== CLIENT_ID_CONSTRAINT) throw error;
-    return runInTransaction(db, (tx) => storeAction(tx, requester, body, at));
+    // A repeated clientId always fails: on its unique constraint, or earlier on a rule that now forbids it.
+    const firstOutcome = await findTransactionByClientId(db, requester.orgId, body.clientId);
+    if (!firstOutcome) throw error;
+    return firstOutcome;
   }
 }
 
