@@ -4,6 +4,11 @@ import type { Coordinates } from "@/libs/sync/queued-action";
 const FIX_TIMEOUT_MS = 3000;
 const MAX_FIX_AGE_MS = 120_000;
 
+/** Five decimals are about one metre. Further digits are noise that every sync would carry. */
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
 async function readCoordinates(): Promise<Coordinates | null> {
   let permission = await Location.getForegroundPermissionsAsync();
   if (permission.status === "undetermined")
@@ -14,7 +19,7 @@ async function readCoordinates(): Promise<Coordinates | null> {
     accuracy: Location.Accuracy.High,
     mayShowUserSettingsDialog: false,
   });
-  return { lat: coords.latitude, lng: coords.longitude };
+  return { lat: roundCoordinate(coords.latitude), lng: roundCoordinate(coords.longitude) };
 }
 
 /** A search for the device's position, and a bounded wait for its result. */
