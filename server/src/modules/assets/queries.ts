@@ -11,7 +11,7 @@ import { NotFoundError } from "../../http/errors.ts";
 import type { SyncPage } from "../../http/schemas.ts";
 import type { Asset } from "./schemas.ts";
 
-const { clientId, normalizedTagCode, syncXid, ...publicColumns } = getTableColumns(assets);
+const { clientId, normalizedTagCode, photoId, syncXid, ...publicColumns } = getTableColumns(assets);
 
 function selectAssets(db: Executor, condition: SQL | undefined) {
   const tracker = {
@@ -22,7 +22,7 @@ function selectAssets(db: Executor, condition: SQL | undefined) {
     batteryPct: trackers.batteryPct,
   };
   return db
-    .select({ ...publicColumns, tracker })
+    .select({ fields: publicColumns, photoId, tracker })
     .from(assets)
     .leftJoin(trackers, eq(trackers.assetId, assets.id))
     .where(condition);
@@ -36,15 +36,15 @@ function toTrackerReport(tracker: SelectedRow["tracker"]): Asset["trackerReport"
   return lat === null || lng === null || at === null ? null : { lat, lng, at, batteryPct };
 }
 
-function toAsset({ tracker, photoId, ...fields }: SelectedRow): Asset {
+function toAsset({ fields, photoId, tracker }: SelectedRow): Asset {
   const trackerReport = toTrackerReport(tracker);
-  return {
-    ...fields,
+  // Copying `fields` with a spread would add a fifth to the time of a full sync.
+  return Object.assign(fields, {
     photoUrl: photoId && `/photos/${photoId}`,
     trackerId: tracker?.id ?? null,
     trackerReport,
     position: getLatestPosition(fields, trackerReport),
-  };
+  });
 }
 
 const selectAssetById = definePreparedQuery((db) =>

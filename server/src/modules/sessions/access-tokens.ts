@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { subtle, type webcrypto } from "node:crypto";
 import { jwtVerify, SignJWT } from "jose";
 import { UnauthorizedError } from "../../http/errors.ts";
@@ -8,6 +9,11 @@ export interface SessionReference {
   orgId: string;
   sessionId: string;
 }
+
+type Claims = SessionReference & { exp: number };
+
+// A phone sends the same token for 15 minutes, so its signature is checked once.
+const verifiedClaims = new LRUCache<string, Claims>({ max: 10_000 });
 
 // Given raw bytes, jose would import the key again on every request.
 const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
@@ -34,17 +40,23 @@ export async function signAccessToken(
     .sign(await getSigningKey(secret));
 }
 
+async function verifySignature(secret: string, accessToken: string): Promise<Claims | undefined> {
+  const key = await getSigningKey(secret);
+  const result = await jwtVerify<Claims>(accessToken, key, { algorithms: ["HS256"] }).catch(
+    () => undefined,
+  );
+  return result?.payload;
+}
+
 export async function verifyAccessToken(
   secret: string,
   accessToken: string,
 ): Promise<SessionReference> {
-  const key = await getSigningKey(secret);
-  try {
-    const { payload } = await jwtVerify<SessionReference>(accessToken, key, {
-      algorithms: ["HS256"],
-    });
-    return { orgId: payload.orgId, sessionId: payload.sessionId };
-  } catch {
+  const cacheKey = `${secret} ${accessToken}`;
+  const claims = verifiedClaims.get(cacheKey) ?? (await verifySignature(secret, accessToken));
+  if (!claims || claims.exp * 1000 <= Date.now())
     throw new UnauthorizedError("access token is invalid or expired");
-  }
+
+  verifiedClaims.set(cacheKey, claims);
+  return claims;
 }
