@@ -39,7 +39,7 @@ export function InviteSheet(): ReactNode {
       email: memberId ? emailSchema : emailListSchema,
       role: z.enum(MEMBER_ROLES),
     }),
-    defaultValues: { email: "", role: "member" },
+    defaultValues: { email: "", role: member?.role ?? "member" },
     errorMessages: MEMBER_ERROR_MESSAGES,
     async onSubmit({ email, role }) {
       setSentBatch(await sendInvites(email, role));

@@ -23,7 +23,7 @@ export async function issueInvite(
   tx: Executor,
   organisation: Organisation,
   inviterId: string,
-  { email, role, memberId }: InviteBody,
+  { email, role, memberId = null }: Omit<InviteBody, "memberId"> & { memberId?: string | null },
 ): Promise<IssuedInvite> {
   const orgId = organisation.id;
   const inviteCode = generateGroupedCode(CODE_GROUP_COUNT);

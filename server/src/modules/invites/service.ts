@@ -105,7 +105,7 @@ export function resendInvite(
 ): Promise<IssuedInvite> {
   return runInviteTransaction(dependencies, { orgId, emailCount: 1 }, async (tx, organisation) => {
     const [invite] = await tx
-      .select({ email: invites.email, role: invites.role })
+      .select({ email: invites.email, role: invites.role, memberId: invites.memberId })
       .from(invites)
       .where(matchRow(invites, orgId, inviteId));
     if (!invite) throw new NotFoundError("invite", inviteId);
