@@ -13,7 +13,7 @@ import { isoTimestamp, NOW, referenceWithinOrg } from "../columns.ts";
 import { members } from "./members.ts";
 import { entityColumns } from "./organisations.ts";
 
-const REMINDER_KINDS = ["reservation", "overdue", "digest"] as const;
+const REMINDER_KINDS = ["reservation", "overdue", "damage", "digest"] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** A row holds either a finished message, or the `reminderKind` and `memberId` to compose one from. */

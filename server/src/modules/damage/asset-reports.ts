@@ -26,7 +26,7 @@ export async function createDamageReport(
     reportedAt: transaction.at,
   };
   const report = getFirstRow(await tx.insert(damageReports).values(fields).returning());
-  if (!isOutOfService(asset)) await enqueueReserverEmails(tx, asset, report);
+  if (!isOutOfService(asset)) await enqueueReserverEmails(tx, report);
 }
 
 /** Resolves the reports of an asset that is being retired. */

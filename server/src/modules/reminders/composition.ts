@@ -2,6 +2,7 @@ import type { Executor } from "../../db/database.ts";
 import { matchRow } from "../../db/rows.ts";
 import type { ReminderKind } from "../../db/schema/email-outbox.ts";
 import { members } from "../../db/schema/members.ts";
+import { composeDamageWarning } from "../damage/reserver-emails.ts";
 import { composeDigest } from "../digest/content.ts";
 import type { Delivery } from "../emails/delivery.ts";
 import { renderMessage } from "../emails/outbox.ts";
@@ -17,6 +18,7 @@ type Composer = (tx: Executor, recipient: Recipient, now: string) => Promise<Rem
 const COMPOSERS: Record<ReminderKind, Composer> = {
   reservation: composeReservationReminder,
   overdue: composeOverdueReminder,
+  damage: composeDamageWarning,
   digest: composeDigest,
 };
 

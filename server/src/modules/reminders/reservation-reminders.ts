@@ -5,6 +5,7 @@ import { assets } from "../../db/schema/assets.ts";
 import { members } from "../../db/schema/members.ts";
 import { reservations } from "../../db/schema/reservations.ts";
 import type { Dependencies } from "../../dependencies.ts";
+import { isOutOfService } from "../../domain/damage.ts";
 import { formatTimeRange, summarizeNames } from "../emails/formatting.ts";
 import { enqueueReminder } from "../emails/outbox.ts";
 import { updateReservations } from "../reservations/queries.ts";
@@ -66,7 +67,7 @@ export async function composeReservationReminder(
     ],
     items: rows.map(({ name: title, assetStatus, ...range }) => {
       const dates = formatTimeRange(range, timeZone);
-      return assetStatus === "damaged" || assetStatus === "in_repair"
+      return isOutOfService({ status: assetStatus })
         ? { title, detail: `${dates}. It cannot go out until it is repaired.`, chip: "Damaged" }
         : { title, detail: dates, chip: "Reserved" };
     }),

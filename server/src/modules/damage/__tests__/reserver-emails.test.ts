@@ -77,7 +77,9 @@ it("sends no second email while the asset is still damaged", async () => {
 
 it("sends a second email for damage after a repair", async () => {
   await insertReservation();
-  await setReportStatus(admin, await reportDamage(admin, asset.id), "resolved");
+  const report = await reportDamage(admin, asset.id);
+  await deliverDamageEmails();
+  await setReportStatus(admin, report, "resolved");
 
   await reportDamage(admin, asset.id);
 
@@ -91,6 +93,16 @@ it.each([
   await insertReservation(fields);
 
   await reportDamage(admin, asset.id);
+
+  expect(await deliverDamageEmails()).toEqual([]);
+});
+
+it("sends no email when the reservation is cancelled before delivery", async () => {
+  await insertReservation();
+  await reportDamage(admin, asset.id);
+  const [{ id }] = (await reserver.get("/reservations")).body.items;
+
+  await reserver.post("/reservations/cancel", { reservationIds: [id] });
 
   expect(await deliverDamageEmails()).toEqual([]);
 });
