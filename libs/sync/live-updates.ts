@@ -8,6 +8,7 @@ import { getBackoffDelayMs } from "@/libs/backoff";
 import type { ServerCache } from "./server-cache";
 
 const POLL_INTERVAL_MS = 15_000;
+const POLLS_PER_CONSISTENCY_CHECK = 4;
 const HEARTBEAT_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 
 interface LiveUpdatesOptions {
@@ -23,6 +24,7 @@ export class LiveUpdates {
   private socket: WebSocket | undefined;
   private isReady = false;
   private failureCount = 0;
+  private pollCount = 0;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
@@ -46,6 +48,9 @@ export class LiveUpdates {
   private pollIfNeeded(): void {
     const { cache, isOnline } = this.options;
     if (!this.isReady || !isOnline() || cache.hasFailedQuery()) void cache.refreshTopics();
+    // A server process that is killed between a commit and its notification pushes nothing.
+    else if (++this.pollCount % POLLS_PER_CONSISTENCY_CHECK === 0)
+      void cache.refreshTopics(["assets", "members", "reservations"]);
   }
 
   private openSocket(): void {

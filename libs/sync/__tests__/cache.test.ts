@@ -99,7 +99,7 @@ it("writes no file when a sync brings no change", async () => {
   device.handlers["GET /assets"] = () => ({ items: [], cursor: "next", isFullSync: false });
   const setItem = jest.spyOn(device.cacheStorage, "setItem");
 
-  await device.session.syncNow();
+  await device.session.syncSession();
   await device.session.suspend();
 
   expect(setItem).not.toHaveBeenCalled();
@@ -113,7 +113,7 @@ it("merges an incremental page in name order", async () => {
     isFullSync: false,
   });
 
-  await device.session.syncNow();
+  await device.session.syncSession();
 
   expect(device.listAssets()).toEqual([addedAsset, asset]);
 });
@@ -122,7 +122,7 @@ it("replaces every asset on a full sync", async () => {
   const restoredAsset = { ...asset, version: 1 };
   device.handlers["GET /assets"] = () => buildSyncPage([restoredAsset]);
 
-  await device.session.syncNow();
+  await device.session.syncSession();
 
   expect(device.listAssets()).toEqual([restoredAsset]);
 });

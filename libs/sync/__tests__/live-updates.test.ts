@@ -77,6 +77,15 @@ describe("with a ready socket", () => {
     expect(cache.refreshTopics).toHaveBeenCalledTimes(1);
   });
 
+  it("checks once a minute for a change that was never pushed", () => {
+    for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += HEARTBEAT_INTERVAL_MS) {
+      jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+      receiveMessage({ type: "heartbeat" });
+    }
+
+    expect(cache.refreshTopics.mock.calls).toEqual([[["assets", "members", "reservations"]]]);
+  });
+
   it("opens a new socket when the heartbeats stop", () => {
     jest.advanceTimersByTime(3 * HEARTBEAT_INTERVAL_MS);
 
