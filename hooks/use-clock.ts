@@ -1,6 +1,7 @@
 import { atom, useAtomValue } from "jotai";
 import { AppState } from "react-native";
 import { DateFormatter } from "@/libs/dates/date-formatter";
+import { resolveTimeZone } from "@/libs/dates/time-zones";
 import { identityAtom } from "@/libs/sync/atoms";
 
 const TICK_INTERVAL_MS = 15_000;
@@ -19,10 +20,16 @@ nowAtom.onMount = (setNow) => {
   };
 };
 
-const dateFormatterAtom = atom(
-  (get) => new DateFormatter(get(identityAtom)?.organisation.timeZone ?? "UTC", get(nowAtom)),
+const timeZoneAtom = atom((get) =>
+  resolveTimeZone(get(identityAtom)?.organisation.timeZone ?? "UTC"),
 );
+const dateFormatterAtom = atom((get) => new DateFormatter(get(timeZoneAtom), get(nowAtom)));
 
 export function useDateFormatter(): DateFormatter {
   return useAtomValue(dateFormatterAtom);
+}
+
+/** The organisation's time zone, under an id that this phone supports. */
+export function useTimeZone(): string {
+  return useAtomValue(timeZoneAtom);
 }

@@ -12,7 +12,7 @@ import {
 import { summarizeVisit } from "@/libs/kiosk/visit-summary";
 import { useAssetRules } from "./use-asset-rules";
 import { useTagLookup } from "./use-assets";
-import { useOrganisation } from "./use-identity";
+import { useTimeZone } from "./use-clock";
 import { useLocationFix } from "./use-location-fix";
 import { useObservable } from "./use-runtime";
 import { showBatchLimitError } from "./use-scan-batch";
@@ -32,7 +32,7 @@ export function useKioskVisit(shouldLocate: boolean): {
   controls: VisitControls;
 } {
   const recorder = useVisitRecorder();
-  const { timeZone } = useOrganisation();
+  const timeZone = useTimeZone();
   const findAssetByTag = useTagLookup();
   const { getCurrentReservation, listReservations } = useAssetRules();
   const locationFix = useLocationFix(shouldLocate);

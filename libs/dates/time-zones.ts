@@ -12,3 +12,17 @@ export function isTimeZoneSupported(timeZone: string): boolean {
     return false;
   }
 }
+
+const FORMER_TIME_ZONE_IDS: Record<string, string> = {
+  "America/Nuuk": "America/Godthab",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
+/** Returns the first that this phone supports of `timeZone`, its former id and the phone's own zone. */
+export function resolveTimeZone(timeZone: string): string {
+  const candidates = [timeZone, FORMER_TIME_ZONE_IDS[timeZone] ?? timeZone];
+  return (
+    candidates.find(isTimeZoneSupported) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone
+  );
+}

@@ -75,3 +75,15 @@ it("keeps the rows when a refresh fails", async () => {
 
   expect(screen.getByText("Ladder")).toBeOnTheScreen();
 });
+
+it("lists assets when the phone lacks the organisation's time zone", async () => {
+  const session = buildSession();
+  session.organisation = { ...session.organisation, timeZone: "Europe/Unknown" };
+
+  await renderApp({
+    session,
+    assets: [buildCheckedOutAsset(member, { dueAt: getRelativeTime(48) })],
+  });
+
+  expect(screen.getByText("Hammer drill")).toBeOnTheScreen();
+});
