@@ -54,7 +54,8 @@ const config: ExpoConfig = {
           "Pegboard saves where you scan equipment, so that your team can find it.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store requires this text, because expo-location links the motion API. It is never shown.
+        motionUsagePermission: "Pegboard does not read or store your motion or fitness activity.",
       },
     ],
     [

@@ -1,4 +1,5 @@
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
+import { getCalendars } from "expo-localization";
 import { useState, type ReactNode } from "react";
 import { Button, Modal, Platform, View } from "react-native";
 import { createStyleHook, usePalette } from "@/hooks/use-palette";
@@ -20,6 +21,7 @@ function AndroidDialog({ onConfirm, onCancel, ...pickerProps }: DateTimeDialogPr
     <DateTimePicker
       {...pickerProps}
       presentation="dialog"
+      is24Hour={getCalendars()[0].uses24hourClock ?? true}
       accentColor={primary}
       onValueChange={(_event, value) => onConfirm(value)}
       onDismiss={onCancel}

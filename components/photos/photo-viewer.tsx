@@ -16,7 +16,8 @@ import { ZoomableView, type SwipeDirection } from "./zoomable-view";
 function LoadStatus({ photoUrl }: { photoUrl: string }): ReactNode {
   const { uri, hasFailed } = usePhotoUri(photoUrl);
   if (uri) return null;
-  if (!hasFailed) return <ActivityIndicator aria-label="Loading photo" color={WHITE} />;
+  if (!hasFailed)
+    return <ActivityIndicator accessible accessibilityLabel="Loading photo" color={WHITE} />;
   return <CameraCaption icon="cloud-off-outline" text="Full size needs a connection" />;
 }
 

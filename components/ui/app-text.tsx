@@ -9,6 +9,8 @@ interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: ColorName;
   align?: "center" | "right";
+  /** React Native translates this prop for a View, but not for a Text. */
+  "aria-live"?: "polite" | "assertive";
 }
 
 export function AppText({
@@ -21,6 +23,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      accessibilityLiveRegion={props["aria-live"]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],

@@ -87,7 +87,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={trackColor}

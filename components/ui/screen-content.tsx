@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import {
   KeyboardAwareScrollView,
+  useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,12 +22,12 @@ export const BottomInsetContext = createContext<number | null>(null);
 
 type RefreshHandler = () => Promise<unknown>;
 
-function useContentPadding(): ViewStyle {
+function useContentPadding(minBottomInset = 0): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     paddingHorizontal: MARGIN,
     paddingTop: 6,
-    paddingBottom: MARGIN + (use(BottomInsetContext) ?? insets.bottom),
+    paddingBottom: MARGIN + Math.max(minBottomInset, use(BottomInsetContext) ?? insets.bottom),
   };
 }
 
@@ -92,7 +93,9 @@ export function ScreenList<Item>({
   ...listProps
 }: ScreenListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
-  const contentPadding = useContentPadding();
+  // The keyboard covers the list without resizing it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const contentPadding = useContentPadding(keyboardHeight);
   if (emptyState && !listProps.data?.length)
     return <ScreenScrollView onRefresh={onRefresh}>{emptyState}</ScreenScrollView>;
 
