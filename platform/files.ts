@@ -16,6 +16,8 @@ export interface FileService {
     headers: Record<string, string>,
   ) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Deletes the app's own copies of shared CSV and PDF files. */
+  removeSharedFiles: () => Promise<void>;
 }
 
 export const nativeFileService: FileService = {
@@ -37,5 +39,8 @@ export const nativeFileService: FileService = {
   },
   async shareText(text) {
     await Share.share({ message: text });
+  },
+  async removeSharedFiles() {
+    for (const entry of Paths.cache.list()) if (/\.(csv|pdf)$/.test(entry.name)) entry.delete();
   },
 };

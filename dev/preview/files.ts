@@ -25,4 +25,6 @@ export const browserFileService: FileService = {
     await navigator.clipboard.writeText(text);
     showSuccess("Copied");
   },
+  // A download leaves no copy in the app.
+  removeSharedFiles: () => Promise.resolve(),
 };
