@@ -6,8 +6,7 @@ import {
   createOrganisation,
   fetchItems,
 } from "./support/api";
-import { expect, getButton, getPanel, getText, launchApp, test } from "./support/app";
-import { showQrCode } from "./support/camera";
+import { expect, getButton, getPanel, getText, launchApp, scanAssets, test } from "./support/app";
 
 let admin;
 
@@ -19,13 +18,6 @@ async function openBatchScanner(page) {
   await launchApp(page, admin);
   await getButton(page, "Scan").click();
   await page.getByRole("radio", { name: "Several" }).click();
-}
-
-async function scanAssets(page, assets) {
-  for (const { name, tagCode } of assets) {
-    await showQrCode(page, tagCode);
-    await getButton(page, `Remove ${name}`).waitFor();
-  }
 }
 
 test("ten assets are checked out in three taps, and no scan waits for a request", async ({

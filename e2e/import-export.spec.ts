@@ -1,6 +1,12 @@
-import { createAsset, createCheckedOutAsset, createOrganisation, fetchItems } from "./support/api";
+import {
+  createAsset,
+  createAssets,
+  createCheckedOutAsset,
+  createOrganisation,
+  fetchItems,
+} from "./support/api";
 import { expect, getButton, getField, getText, launchApp, test } from "./support/app";
-import { chooseImportFile, createAssets, readSharedFile } from "./support/imports";
+import { chooseImportFile, readSharedFile } from "./support/imports";
 
 let admin;
 

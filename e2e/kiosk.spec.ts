@@ -6,8 +6,16 @@ import {
   fetchItems,
   PASSWORD,
 } from "./support/api";
-import { expect, getButton, getField, getText, launchApp, restartApp, test } from "./support/app";
-import { showQrCode } from "./support/camera";
+import {
+  expect,
+  getButton,
+  getField,
+  getText,
+  launchApp,
+  restartApp,
+  scanAssets,
+  test,
+} from "./support/app";
 import {
   createOrganisationWithKiosk,
   enterPin,
@@ -24,11 +32,6 @@ test.beforeEach(async () => {
   ({ admin, member, kiosk } = await createOrganisationWithKiosk());
   asset = await createAsset(admin);
 });
-
-async function scanAsset(page, { tagCode, name }) {
-  await showQrCode(page, tagCode);
-  await getButton(page, `Remove ${name}`).waitFor();
-}
 
 async function launchOffline(page) {
   const network = await interceptNetwork(page);
@@ -67,7 +70,7 @@ test("acceptance check 10: a PIN and a scan record a check-out with viaKiosk", a
 
   await enterPin(page);
   await expect(getText(page, "Hi, Priya Nair")).toBeVisible();
-  await scanAsset(page, asset);
+  await scanAssets(page, [asset]);
   await getField(page, "Job number").fill("J-118");
   await getButton(page, "Done").click();
 
@@ -81,7 +84,7 @@ test("acceptance check 10: offline, the check-out is recorded after a restart an
 
   await enterPinTwice(page, MEMBER_PIN);
   await expect(getText(page, "Your PIN will be checked later.")).toBeVisible();
-  await scanAsset(page, asset);
+  await scanAssets(page, [asset]);
   await getButton(page, "Done").click();
   await restartApp(page);
   await expect(getText(page, "Offline · 1 action waiting")).toBeVisible();
@@ -94,7 +97,7 @@ test("acceptance check 10: offline, the check-out is recorded after a restart an
 test("a wrong PIN entered offline becomes a conflict", async ({ page }) => {
   const network = await launchOffline(page);
   await enterPinTwice(page, "0000");
-  await scanAsset(page, asset);
+  await scanAssets(page, [asset]);
   await getButton(page, "Done").click();
 
   await network.reconnect();
@@ -108,7 +111,7 @@ test("a wrong PIN entered offline becomes a conflict", async ({ page }) => {
 test("a scan is recorded when the app is killed during the visit", async ({ page }) => {
   await launchApp(page, kiosk);
   await enterPin(page);
-  await scanAsset(page, asset);
+  await scanAssets(page, [asset]);
 
   await restartApp(page);
 

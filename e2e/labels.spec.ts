@@ -1,5 +1,4 @@
-import { DEV_ENVIRONMENT } from "../server/dev/environment";
-import { callApi, createAsset, createOrganisation, fetchAsset } from "./support/api";
+import { createAsset, createOrganisation, fetchAsset, setPlan } from "./support/api";
 import {
   expect,
   getButton,
@@ -102,10 +101,7 @@ test("only the assets of an import are selected after it", async ({ page }) => {
 });
 
 test("1,000 imported assets print on 34 sheets", async ({ page, secondPage }) => {
-  await callApi({ accessToken: DEV_ENVIRONMENT.BILLING_SECRET }, "POST", "/billing/plan", {
-    orgId: admin.organisation.id,
-    plan: "pro",
-  });
+  await setPlan(admin, "pro");
   await importAndOpenLabels(page, 1000);
   await getButton(page, "Preview 1,000 labels").click();
   await selectLayout(page, "Avery 5160");

@@ -1,5 +1,5 @@
-import { answerDialogs, createAssets } from "./support/accounts";
-import { createOrganisation } from "./support/api";
+import { answerDialogs } from "./support/accounts";
+import { createAssets, createOrganisation } from "./support/api";
 import { expect, getButton, getField, getText, launchApp, test } from "./support/app";
 
 test("an upgrade through the fake vendor lets the 21st asset in", async ({ page }) => {

@@ -60,7 +60,7 @@ async function runStep(devices, step) {
 
 async function drainQueue(device) {
   Object.assign(device, { faults: [], isConnected: true });
-  // A request that is under way may still meet its fault.
+  // An in-flight request may still fail with an injected fault.
   await device.session.sender.flush();
   await device.restartIfCrashed();
   await device.session.sender.flush();

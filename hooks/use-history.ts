@@ -4,6 +4,7 @@ import { atom } from "jotai";
 import { useMemo } from "react";
 import type { HistoryFilter } from "@/libs/api/types";
 import { mergePendingEntries, type HistoryEntry } from "@/libs/history/history-entries";
+import { loadNextPage } from "@/libs/sync/pagination";
 import { queryKeys } from "@/libs/sync/query-keys";
 import { useDateFormatter } from "./use-clock";
 import { useApi } from "./use-runtime";
@@ -42,15 +43,11 @@ export function useHistory(filter: HistoryFilter): History {
     return mergePendingEntries(transactions, pendingActions, filter, formatter);
   }, [data, pendingActions, filter, formatter]);
 
-  function loadNextPage(): void {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
-
   return {
     data: data || entries.length > 0 ? entries : undefined,
     error,
     refetch,
     isFetchingNextPage,
-    loadNextPage,
+    loadNextPage: () => loadNextPage({ hasNextPage, fetchNextPage }),
   };
 }

@@ -2,6 +2,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack
 import type { Schemas } from "@/libs/api/types";
 import { showSuccess } from "@/libs/feedback";
 import { queryKeys } from "@/libs/sync/query-keys";
+import { isUnsentAction } from "@/libs/sync/queued-action";
 import { formatCount } from "@/libs/text";
 import { useServices } from "@/platform/services";
 import { useApiMutation } from "./use-api-mutation";
@@ -39,7 +40,7 @@ export function useStartKiosk(): (name: string) => Promise<void> {
     await sender.flush();
     const unsentCount = runtime.queue.actions
       .getValue()
-      .filter((action) => action.owner.id === owner.id && action.state !== "conflict").length;
+      .filter((action) => action.owner.id === owner.id && isUnsentAction(action)).length;
     const unsentWarning =
       unsentCount > 0
         ? `You have ${formatCount(unsentCount, "unsent action")}, which your team will not see until you sign in here again. `

@@ -25,7 +25,7 @@ export function useMembersQuery(): MembersQuery {
   const session = useSessionRuntime();
   const members = useMembers();
   const { items, error } = useAtomValue(syncedMembersAtom);
-  return { data: items && members, error, refetch: () => session.syncNow() };
+  return { data: items && members, error, refetch: () => session.syncSession() };
 }
 
 export function useIsLastAdmin(memberId: string): boolean {

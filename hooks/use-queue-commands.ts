@@ -1,6 +1,7 @@
 import { showError } from "@/libs/feedback";
 import type { QueuedAction } from "@/libs/sync/queued-action";
 import { useServices } from "@/platform/services";
+import { usePhotoRuntime } from "./use-photo-runtime";
 import { useSessionRuntime } from "./use-runtime";
 
 /** No promise rejects: a failed storage write shows a toast. */
@@ -17,6 +18,7 @@ function showStorageError(): void {
 
 export function useQueueCommands(): QueueCommands {
   const { sender } = useSessionRuntime();
+  const { uploader } = usePhotoRuntime();
   const { requestConfirmation } = useServices();
 
   const removeActions = (actions: QueuedAction[]): Promise<void> =>
@@ -36,7 +38,9 @@ export function useQueueCommands(): QueueCommands {
         cancelLabel: "Keep",
         isDestructive: true,
       });
-      if (isConfirmed) await removeActions([action]);
+      if (!isConfirmed) return;
+      await uploader.discardPhotos(action.request.clientId).catch(console.warn);
+      await removeActions([action]);
     },
   };
 }

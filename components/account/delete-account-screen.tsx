@@ -8,7 +8,7 @@ import { ScreenScrollView } from "@/components/ui/screen-content";
 import { useAssetList } from "@/hooks/use-asset-list";
 import { useCurrentMember } from "@/hooks/use-identity";
 import { useIsLastAdmin } from "@/hooks/use-member-admin";
-import { usePendingActions } from "@/hooks/use-sync-status";
+import { useUnsentSummary } from "@/hooks/use-unsent-summary";
 import { formatCount } from "@/libs/text";
 import { DeletionForm } from "./deletion-form";
 
@@ -35,7 +35,7 @@ export function DeleteAccountScreen(): ReactNode {
   const member = useCurrentMember();
   const isLastAdmin = useIsLastAdmin(member.id);
   const heldCount = useAssetList({ holderId: member.id }).length;
-  const pendingCount = usePendingActions().length;
+  const { unsentCount, unsentText } = useUnsentSummary();
 
   return (
     <StackScreen>
@@ -63,11 +63,11 @@ export function DeleteAccountScreen(): ReactNode {
               message={`You still have ${formatCount(heldCount, "asset")} to check in.`}
             />
           )}
-          {pendingCount > 0 && (
+          {unsentCount > 0 && (
             <Notice
               tone="orange"
               icon="cloud-upload-outline"
-              message={`${formatCount(pendingCount, "action")} on this phone will never be sent.`}
+              message={`${unsentText} on this phone will never be sent.`}
             />
           )}
         </DeletionForm>

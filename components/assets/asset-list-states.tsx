@@ -11,7 +11,11 @@ import { useSessionRuntime } from "@/hooks/use-runtime";
 export function AssetLoadingState(): ReactNode {
   const { error } = useAssetLoadState();
   const session = useSessionRuntime();
-  return error ? <ErrorState error={error} onRetry={() => session.syncNow()} /> : <SkeletonList />;
+  return error ? (
+    <ErrorState error={error} onRetry={() => session.syncSession()} />
+  ) : (
+    <SkeletonList />
+  );
 }
 
 export function NoAssetsState(): ReactNode {

@@ -87,7 +87,7 @@ function AssetBrowser(): ReactNode {
         ref={listRef}
         data={assets}
         keyExtractor={({ id }) => id}
-        onRefresh={() => session.syncNow()}
+        onRefresh={() => session.syncSession()}
         emptyState={<NoMatchesState onClear={clearSearchAndFilter} />}
         renderItem={({ item }) => (
           <AssetCard
@@ -109,7 +109,7 @@ export function AssetsScreen(): ReactNode {
 
   return (
     <TabScreen title="Assets">
-      <ScreenScrollView onRefresh={() => session.syncNow()}>
+      <ScreenScrollView onRefresh={() => session.syncSession()}>
         {isLoaded ? <NoAssetsState /> : <AssetLoadingState />}
       </ScreenScrollView>
     </TabScreen>

@@ -7,15 +7,12 @@ import { ScreenList } from "@/components/ui/screen-content";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useOpenConflicts } from "@/hooks/use-conflicts";
 import { useSessionRuntime } from "@/hooks/use-runtime";
+import { loadNextPage } from "@/libs/sync/pagination";
 import { ConflictCard } from "./conflict-card";
 
 export function ConflictsScreen(): ReactNode {
   const session = useSessionRuntime();
   const conflicts = useOpenConflicts();
-
-  function loadNextPage(): void {
-    if (conflicts.hasNextPage) void conflicts.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <StackScreen title="Conflicts" backLabel="More">
@@ -24,8 +21,8 @@ export function ConflictsScreen(): ReactNode {
         data={conflicts.data?.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConflictCard conflict={item} />}
-        onRefresh={() => session.syncNow()}
-        onEndReached={loadNextPage}
+        onRefresh={() => session.syncSession()}
+        onEndReached={() => loadNextPage(conflicts)}
         ListFooterComponent={conflicts.isFetchingNextPage ? <SkeletonList rowCount={1} /> : null}
         emptyState={
           <QueryContent query={conflicts} skeleton={<SkeletonList rowCount={3} />}>

@@ -79,7 +79,6 @@ export function SettlementButtons({
         />
         {receiver && !blockerText && (
           <Row style={styles.wideButton}>
-            {" "}
             <Button
               label={`Give to ${formatShortName(receiver)}`}
               isInRow

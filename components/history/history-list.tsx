@@ -31,7 +31,7 @@ export function HistoryList({ filter, header, emptyState }: HistoryListProps): R
     <ScreenList
       data={rows}
       keyExtractor={({ entry }) => entry.clientId}
-      onRefresh={() => session.syncNow()}
+      onRefresh={() => session.syncSession()}
       onEndReached={history.loadNextPage}
       onEndReachedThreshold={1}
       emptyState={header ? undefined : placeholder}

@@ -74,7 +74,7 @@ export function LabelAssetPicker({ importedIds }: { importedIds: ReadonlySet<str
         ref={listRef}
         data={assets}
         keyExtractor={({ id }) => id}
-        onRefresh={() => session.syncNow()}
+        onRefresh={() => session.syncSession()}
         emptyState={<NoMatchesState onClear={clearSearchAndFilter} />}
         renderItem={({ item, index }) => (
           <GroupCell isFirst={index === 0} isLast={index === assets.length - 1}>

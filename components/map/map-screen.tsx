@@ -60,7 +60,7 @@ function MapContent(): ReactNode {
         {hasPositions ? (
           <PositionList />
         ) : (
-          <ScreenScrollView onRefresh={() => session.syncNow()}>
+          <ScreenScrollView onRefresh={() => session.syncSession()}>
             <NoPositionsState />
           </ScreenScrollView>
         )}

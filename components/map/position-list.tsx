@@ -50,7 +50,7 @@ export function PositionList(): ReactNode {
       <ScreenList
         data={assets}
         keyExtractor={({ id }) => id}
-        onRefresh={() => session.syncNow()}
+        onRefresh={() => session.syncSession()}
         emptyState={<NoMatchesState onClear={() => setFilter("all")} />}
         renderItem={({ item, index }) => (
           <GroupCell isFirst={index === 0} isLast={index === assets.length - 1}>

@@ -1,22 +1,15 @@
 import type { ReactNode } from "react";
 import { SettingsTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
-import { useUnsentPhotos } from "@/hooks/use-photo-runtime";
 import { useAppRuntime } from "@/hooks/use-runtime";
-import { usePendingActions } from "@/hooks/use-sync-status";
-import { formatCount } from "@/libs/text";
+import { useUnsentSummary } from "@/hooks/use-unsent-summary";
 import { useServices } from "@/platform/services";
 
-function describeSignOut(actionCount: number, photoCount: number): string {
-  const unsentCount = actionCount + photoCount;
+function describeSignOut(unsentCount: number, unsentText: string): string {
   if (unsentCount === 0) return "You will need a connection to sign in again.";
 
-  const subjects = [
-    actionCount > 0 && formatCount(actionCount, "action"),
-    photoCount > 0 && formatCount(photoCount, "photo"),
-  ];
   return (
-    `${subjects.filter(Boolean).join(" and ")} ${unsentCount === 1 ? "has" : "have"} not been sent. ` +
+    `${unsentText} ${unsentCount === 1 ? "has" : "have"} not been sent. ` +
     "Your team will not see that until you sign in on this phone again."
   );
 }
@@ -24,11 +17,10 @@ function describeSignOut(actionCount: number, photoCount: number): string {
 export function SignOutRow(): ReactNode {
   const runtime = useAppRuntime();
   const { requestConfirmation } = useServices();
-  const actionCount = usePendingActions().length;
-  const photoCount = useUnsentPhotos().length;
+  const { unsentCount, unsentText } = useUnsentSummary();
 
   async function confirmSignOut(): Promise<void> {
-    const message = describeSignOut(actionCount, photoCount);
+    const message = describeSignOut(unsentCount, unsentText);
     if (
       await requestConfirmation({
         title: "Sign out?",

@@ -41,7 +41,7 @@ export function PlanScreen(): ReactNode {
       }
     >
       <SyncBanner />
-      <ScreenScrollView onRefresh={() => session.syncNow()}>
+      <ScreenScrollView onRefresh={() => session.syncSession()}>
         <UsageCard />
         <TierList
           selectableTiers={isOperatorManaged ? [] : upgrades}

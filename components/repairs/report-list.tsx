@@ -30,7 +30,7 @@ export function ReportList({
       data={reports}
       keyExtractor={({ id }) => id}
       emptyState={emptyState}
-      onRefresh={() => session.syncNow()}
+      onRefresh={() => session.syncSession()}
       onEndReached={onEndReached}
       ListFooterComponent={isLoadingMore ? <SkeletonList rowCount={1} /> : null}
       renderItem={({ item: report }) => {

@@ -9,6 +9,7 @@ import { useResolvedReports } from "@/hooks/use-damage-reports";
 import { useMember } from "@/hooks/use-members";
 import type { DamageReport } from "@/libs/damage/reports";
 import { formatShortName } from "@/libs/member-names";
+import { loadNextPage } from "@/libs/sync/pagination";
 import { joinDetails } from "@/libs/text";
 import { RepairSkeleton } from "./repair-skeleton";
 import { ReportList } from "./report-list";
@@ -34,10 +35,6 @@ function ResolutionSummary({ report }: { report: DamageReport }): ReactNode {
 export function ResolvedReports(): ReactNode {
   const query = useResolvedReports();
 
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <QueryContent query={query} skeleton={<RepairSkeleton />}>
       {(reports) => (
@@ -45,7 +42,7 @@ export function ResolvedReports(): ReactNode {
           reports={reports}
           renderFooter={(report) => <ResolutionSummary report={report} />}
           isLoadingMore={query.isFetchingNextPage}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           emptyState={
             <EmptyState
               icon="wrench-check"

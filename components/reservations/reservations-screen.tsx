@@ -80,9 +80,9 @@ export function ReservationsScreen(): ReactNode {
         key={`${isMine} ${isPast}`}
         data={groups}
         keyExtractor={({ key }) => key}
-        onRefresh={() => session.syncNow()}
+        onRefresh={() => session.syncSession()}
         emptyState={
-          <QueryContent query={{ data: items, error, refetch: () => session.syncNow() }}>
+          <QueryContent query={{ data: items, error, refetch: () => session.syncSession() }}>
             {() => <NoReservationsState isMine={isMine} isPast={isPast} />}
           </QueryContent>
         }

@@ -58,7 +58,7 @@ export function ScanScreen(): ReactNode {
     batch.entries.some(isActionable),
     "The assets you scanned have not been checked out or in.",
   );
-  // Leaves after the render that lifts the guard.
+  // Navigates after the render that disables the discard guard.
   useEffect(() => {
     if (isFinished) navigateBack();
   }, [isFinished]);

@@ -43,7 +43,7 @@ export function SummaryScreen(): ReactNode {
   return (
     <StackScreen title="Summary" backLabel="More">
       <SyncBanner />
-      <ScreenScrollView onRefresh={() => session.syncNow()}>
+      <ScreenScrollView onRefresh={() => session.syncSession()}>
         <StatusCard />
         <PillRow>
           {PRESETS.map(({ label, dayCount }) => (

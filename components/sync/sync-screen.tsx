@@ -25,8 +25,8 @@ function SyncStatusCard(): ReactNode {
   const { status, icon, tone, label } = useSyncSummary();
   const [isSyncing, startTransition] = useTransition();
 
-  async function syncNow(): Promise<void> {
-    await session.syncNow();
+  async function syncSession(): Promise<void> {
+    await session.syncSession();
     if (!session.store.get(isOnlineAtom))
       showError("Still no connection", "Pegboard keeps trying on its own.");
   }
@@ -48,7 +48,7 @@ function SyncStatusCard(): ReactNode {
         label="Sync now"
         variant="secondary"
         isLoading={isSyncing}
-        onPress={() => startTransition(syncNow)}
+        onPress={() => startTransition(syncSession)}
       />
     </Card>
   );
@@ -58,7 +58,7 @@ export function SyncScreen(): ReactNode {
   const session = useSessionRuntime();
   return (
     <StackScreen title="Sync">
-      <ScreenScrollView onRefresh={() => session.syncNow()}>
+      <ScreenScrollView onRefresh={() => session.syncSession()}>
         <SyncStatusCard />
         <QueuedActionList />
       </ScreenScrollView>

@@ -1,6 +1,6 @@
-import { createAsset, createOrganisation } from "../support/api";
+import { createAsset, createAssets, createOrganisation } from "../support/api";
 import { getButton, getText, launchApp, test } from "../support/app";
-import { chooseImportFile, createAssets } from "../support/imports";
+import { chooseImportFile } from "../support/imports";
 import { failRequests, stallRequests } from "../support/network";
 import { captureScreen } from "../support/screenshots";
 

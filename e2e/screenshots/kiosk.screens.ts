@@ -5,8 +5,7 @@ import {
   createOrganisation,
   createTransaction,
 } from "../support/api";
-import { getButton, getField, getText, launchApp, test } from "../support/app";
-import { showQrCode } from "../support/camera";
+import { getButton, getField, getText, launchApp, scanAssets, test } from "../support/app";
 import {
   createOrganisationWithKiosk,
   enterPin,
@@ -33,13 +32,6 @@ async function captureWithPortrait(page, screenName, readyLocator) {
   await readyLocator.hover();
   await page.screenshot({ path: `screenshots/tablet/${screenName}-portrait.png` });
   await captureScreen(page, screenName, readyLocator);
-}
-
-async function scanAssets(page, assets) {
-  for (const { tagCode, name } of assets) {
-    await showQrCode(page, tagCode);
-    await getButton(page, `Remove ${name}`).waitFor();
-  }
 }
 
 test("kiosk PIN", async ({ page }) => {

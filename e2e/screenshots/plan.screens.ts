@@ -1,5 +1,5 @@
-import { answerDialogs, createAssets } from "../support/accounts";
-import { createOrganisation, logInToDemo } from "../support/api";
+import { answerDialogs } from "../support/accounts";
+import { createAssets, createOrganisation, logInToDemo } from "../support/api";
 import { getButton, getText, launchApp, test } from "../support/app";
 import { failRequests } from "../support/network";
 import { captureScreen } from "../support/screenshots";

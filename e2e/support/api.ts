@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DEMO_ADMIN, DEMO_MEMBER, DEMO_PASSWORD } from "../../server/dev/demo-logins";
+import { DEV_ENVIRONMENT } from "../../server/dev/environment";
 
 export const API_URL = process.env.API_URL;
 export const PASSWORD = "correct horse battery";
@@ -49,6 +50,17 @@ export function createAsset(admin, fields = {}) {
     name: "Hammer drill",
     category: "Power tools",
     ...fields,
+  });
+}
+
+export function createAssets(admin, assetCount) {
+  return Promise.all(Array.from({ length: assetCount }, () => createAsset(admin)));
+}
+
+export function setPlan({ organisation }, plan) {
+  return callApi({ accessToken: DEV_ENVIRONMENT.BILLING_SECRET }, "POST", "/billing/plan", {
+    orgId: organisation.id,
+    plan,
   });
 }
 

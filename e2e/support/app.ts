@@ -65,3 +65,11 @@ export async function scanTag(page, tagCode) {
   await showQrCode(page, tagCode);
   await getButton(page, "Scan").click();
 }
+
+/** Adds each asset to an open batch or kiosk visit. */
+export async function scanAssets(page, assets) {
+  for (const { name, tagCode } of assets) {
+    await showQrCode(page, tagCode);
+    await getButton(page, `Remove ${name}`).waitFor();
+  }
+}

@@ -1,10 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { createAsset } from "./api";
 import { getButton } from "./app";
-
-export function createAssets(admin, assetCount) {
-  return Promise.all(Array.from({ length: assetCount }, () => createAsset(admin)));
-}
 
 export async function chooseImportFile(page, content, name = "Tool list 2026.csv") {
   const chooser = page.waitForEvent("filechooser");

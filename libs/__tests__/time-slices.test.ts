@@ -1,7 +1,7 @@
 import { mapInTimeSlices } from "../time-slices";
 
 /** Doubles `value`, and advances the clock by more than half a slice. */
-function doubleSlowly(value) {
+function doubleValueWithDelay(value) {
   Date.now.mockReturnValue(Date.now() + 20);
   return value * 2;
 }
@@ -10,13 +10,13 @@ beforeEach(() => jest.spyOn(Date, "now").mockReturnValue(0));
 afterEach(() => Date.now.mockRestore());
 
 it("returns the results in order", async () => {
-  expect(await mapInTimeSlices([1, 2, 3], doubleSlowly)).toEqual([2, 4, 6]);
+  expect(await mapInTimeSlices([1, 2, 3], doubleValueWithDelay)).toEqual([2, 4, 6]);
 });
 
 it("reports progress at the start and after each slice", async () => {
   const onProgress = jest.fn();
 
-  await mapInTimeSlices([1, 2, 3, 4, 5], doubleSlowly, { onProgress });
+  await mapInTimeSlices([1, 2, 3, 4, 5], doubleValueWithDelay, { onProgress });
 
   expect(onProgress.mock.calls.flat()).toEqual([0, 2, 4, 5]);
 });
@@ -25,7 +25,7 @@ it("lets a timer abort the work between two slices", async () => {
   const controller = new AbortController();
   function scheduleAbort(value) {
     setTimeout(() => controller.abort());
-    return doubleSlowly(value);
+    return doubleValueWithDelay(value);
   }
 
   const result = mapInTimeSlices([1, 2, 3, 4, 5], scheduleAbort, { signal: controller.signal });

@@ -13,7 +13,7 @@ interface PhotoUploaderOptions {
   photos: PhotoService;
   queuedActions: Observable<QueuedAction[]>;
   onUpload: () => Promise<void>;
-  /** The server refused a photo for good, and the photo was deleted. */
+  /** The server permanently rejected a photo, and the photo was deleted. */
   onRejection: () => void;
 }
 
@@ -71,6 +71,18 @@ export class PhotoUploader {
     this.unsentPhotos.setValue([...this.unsentPhotos.getValue(), ...keys.map(parseUnsentPhotoKey)]);
     void this.flush();
     return true;
+  }
+
+  /** Deletes the photos of a discarded report, whoever its owner is. */
+  async discardPhotos(reportId: string): Promise<void> {
+    const { uploadStorage } = this.options.photos;
+    this.unsentPhotos.setValue(
+      this.unsentPhotos.getValue().filter((photo) => photo.reportId !== reportId),
+    );
+    const keys = (await uploadStorage.listKeys()).filter(
+      (key) => parseUnsentPhotoKey(key).reportId === reportId,
+    );
+    await Promise.all(keys.map((key) => uploadStorage.removePhoto(key)));
   }
 
   /** Tries each photo once, so that one failure does not hold back the others. Never rejects. */

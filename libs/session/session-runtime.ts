@@ -99,7 +99,7 @@ export class SessionRuntime {
     if (this.isStopped) return;
     this.isSuspended = false;
     this.liveUpdates.start();
-    void this.syncNow();
+    void this.syncSession();
   }
 
   /** For the move to the background, where the system may end the app without notice. */
@@ -109,7 +109,7 @@ export class SessionRuntime {
     await this.persister.flush();
   }
 
-  async syncNow(): Promise<void> {
+  async syncSession(): Promise<void> {
     await Promise.all([this.sender.flush(), this.cache.refreshTopics()]);
   }
 

@@ -50,3 +50,8 @@ export function isKioskOwner({ id, orgId }: QueueOwner): boolean {
 export function listPendingActions(actions: QueuedAction[], ownerId: string): QueuedAction[] {
   return actions.filter(({ state, owner }) => state === "pending" && owner.id === ownerId);
 }
+
+/** True for a pending or failed action. The server has stored a conflict. */
+export function isUnsentAction({ state }: QueuedAction): boolean {
+  return state !== "conflict";
+}

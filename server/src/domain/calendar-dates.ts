@@ -6,7 +6,7 @@ export type ClockTime = string;
 
 const DAY_MS = 86_400_000;
 // Every time zone's offset, and so every day boundary, is a multiple of 15 minutes.
-const QUARTER_HOUR_MS = 900_000;
+export const QUARTER_HOUR_MS = 900_000;
 
 const FORMATS = {
   date: { locale: "en-US", year: "numeric", month: "2-digit", day: "2-digit" },

@@ -11,7 +11,7 @@ import type { Session } from "../sessions/schemas.ts";
 import { createSession } from "../sessions/service.ts";
 import {
   consumeAttempt,
-  refundAttempt,
+  decrementAttemptCount,
   throttleAddress,
   type RateLimit,
 } from "../throttling/rate-limits.ts";
@@ -84,7 +84,7 @@ export async function verifyCredentials(
   { email, password }: LoginBody,
   ipAddress = "",
 ): Promise<typeof members.$inferSelect> {
-  // Counted before the check and refunded on success, so that parallel guesses cannot pass the limit.
+  // Counted before the check and decremented on success, so that parallel guesses cannot pass the limit.
   await consumeAttempt(db, LOGIN_FAILURES_PER_ACCOUNT, email);
   await consumeAttempt(db, LOGIN_FAILURES_PER_ADDRESS, ipAddress);
 
@@ -97,8 +97,8 @@ export async function verifyCredentials(
   if (!isPasswordValid || !account?.member.active)
     throw new ApiError(401, "invalid_credentials", "email or password is incorrect");
 
-  await refundAttempt(db, LOGIN_FAILURES_PER_ACCOUNT, email);
-  await refundAttempt(db, LOGIN_FAILURES_PER_ADDRESS, ipAddress);
+  await decrementAttemptCount(db, LOGIN_FAILURES_PER_ACCOUNT, email);
+  await decrementAttemptCount(db, LOGIN_FAILURES_PER_ADDRESS, ipAddress);
   return account.member;
 }
 
@@ -117,7 +117,7 @@ export async function reauthenticateUser(
   if (!account || !(await verifyPassword(account.user.passwordHash, password)))
     throw new ApiError(403, "wrong_password", "password is incorrect", { field: "password" });
 
-  await refundAttempt(db, PASSWORD_FAILURES_PER_MEMBER, memberId);
+  await decrementAttemptCount(db, PASSWORD_FAILURES_PER_MEMBER, memberId);
   return account.user;
 }
 

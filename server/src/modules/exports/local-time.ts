@@ -1,5 +1,4 @@
-// Formatting with Intl is slow, and a zone's offset changes only on a quarter of an hour.
-const OFFSET_INTERVAL_MS = 900_000;
+import { QUARTER_HOUR_MS } from "../../domain/calendar-dates.ts";
 
 export type FormatLocalTime = (instant: string | null) => string | null;
 
@@ -11,10 +10,11 @@ export function createLocalTimeFormatter(timeZone: string): FormatLocalTime {
     dateStyle: "short",
     timeStyle: "medium",
   });
+  // Formatting with Intl is slow, so each offset is computed once.
   const offsetsByInterval = new Map<number, number>();
 
   function getOffsetMs(timeMs: number): number {
-    const intervalStart = timeMs - (timeMs % OFFSET_INTERVAL_MS);
+    const intervalStart = timeMs - (timeMs % QUARTER_HOUR_MS);
     const offsetMs =
       offsetsByInterval.get(intervalStart) ??
       Date.parse(`${formatter.format(intervalStart)}Z`) - intervalStart;

@@ -42,7 +42,7 @@ export async function consumeAttempt(
   }
 }
 
-export async function refundAttempt(
+export async function decrementAttemptCount(
   db: Database,
   limit: RateLimit,
   subject: string,

@@ -94,7 +94,7 @@ async function insertTransaction(
   );
 }
 
-function alignWithAsset(asset: AssetRow, entry: TransactionEntry): TransactionEntry {
+function normalizeEntry(asset: AssetRow, entry: TransactionEntry): TransactionEntry {
   // Latency varies between requests, so a corrected time can fall just before the custody change that it follows.
   const precedesCustody =
     entry.type !== "damage" && asset.custodyAt !== null && entry.at < asset.custodyAt;
@@ -110,7 +110,7 @@ export async function appendTransaction(
   asset: AssetRow,
   entry: TransactionEntry,
 ): Promise<{ transaction: Transaction; asset: AssetRow }> {
-  const transaction = await insertTransaction(tx, asset, alignWithAsset(asset, entry), null);
+  const transaction = await insertTransaction(tx, asset, normalizeEntry(asset, entry), null);
   const updatedAsset = applyTransaction(asset, transaction);
   await updateAssetState(tx).execute(updatedAsset);
   return { transaction, asset: updatedAsset };
