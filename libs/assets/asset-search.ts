@@ -14,7 +14,7 @@ const getSearchText = memoizeByReference(({ name, category, tagCode, serial, job
 /** Matches words by substring. Fuse only corrects a word that matches nothing: over whole assets it takes seconds. */
 export class AssetSearch {
   private readonly entries: { asset: Asset; text: string }[];
-  private vocabulary: Fuse<string> | undefined;
+  private vocabulary: string[] | undefined;
 
   constructor(
     private readonly assets: Asset[],
@@ -60,8 +60,15 @@ export class AssetSearch {
       /\d/.test(word)
     )
       return [];
-    this.vocabulary ??= new Fuse(this.listDistinctWords(), { threshold: 0.4, includeScore: true });
-    const results = this.vocabulary.search(word, { limit: 5 });
+    this.vocabulary ??= this.listDistinctWords();
+    // One typo leaves one of the first two letters at the start, so Fuse can skip most words.
+    const prefix = word.slice(0, 2);
+    const candidates = this.vocabulary.filter(
+      (candidate) => prefix.includes(candidate.charAt(0)) || prefix.includes(candidate.charAt(1)),
+    );
+    const results = new Fuse(candidates, { threshold: 0.4, includeScore: true }).search(word, {
+      limit: 5,
+    });
     return results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item);
   }
 

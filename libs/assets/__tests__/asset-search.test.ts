@@ -14,6 +14,7 @@ it.each([
   ["a serial", "sn-00412", ["Core drill"]],
   ["a holder", "priya", ["Échelle"]],
   ["a name without its accent", "echelle", ["Échelle"]],
+  ["a wrong first letter", "jammer", ["Hammer drill"]],
   ["swapped letters", "dirll", ["Hammer drill", "Core drill"]],
   ["nothing for a serial with one wrong digit", "sn-00413", []],
 ])("finds %s", (_name, query, expectedNames) => {
