@@ -8,14 +8,13 @@ import { browserMapService } from "./map";
 import { browserPhotoService } from "./photos";
 import { browserPrintService } from "./printing";
 import { cacheStorage, secureStorage } from "./storage";
+import { PREVIEW_STYLES } from "./styles";
 import { BrowserTabNavigator } from "./tab-navigator";
 
 // The bottom sheet's text input calls this method, which react-native-web has under its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-// react-native-web ignores `thumbColor` while a switch is on.
-document.head.appendChild(document.createElement("style")).textContent =
-  "div:has(+ input[role=switch]) { background-color: white !important }";
+document.head.appendChild(document.createElement("style")).textContent = PREVIEW_STYLES;
 
 // End-to-end tests set this key to the address of their own server.
 const apiUrl = localStorage.getItem("preview.apiUrl") ?? getDevApiUrl(location.hostname);
