@@ -53,7 +53,7 @@ export function BatchPanel({
       <PanelHeader
         title={`${entries.length} scanned`}
         actionLabel="Clear"
-        onAction={() => batch.keepEntries([])}
+        onAction={entries.length > 0 ? () => batch.keepEntries([]) : undefined}
       />
       {entries.length > 0 && (
         <ScrollView

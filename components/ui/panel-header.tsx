@@ -10,7 +10,8 @@ export function PanelHeader({
 }: {
   title: string;
   actionLabel: string;
-  onAction: () => void;
+  /** Undefined hides the action. */
+  onAction: (() => void) | undefined;
 }): ReactNode {
   return (
     <Row>
@@ -19,7 +20,7 @@ export function PanelHeader({
           {title}
         </AppText>
       </Column>
-      <TextButton label={actionLabel} onPress={onAction} />
+      {onAction && <TextButton label={actionLabel} onPress={onAction} />}
     </Row>
   );
 }
