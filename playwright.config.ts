@@ -1,10 +1,11 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./dev/chromium";
 
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

@@ -61,6 +61,8 @@ test("reservation form", async ({ page }) => {
   await captureScreen(page, "reservation-form-assets", getText(page, "2 selected"));
 
   await getButton(page, "Done").click();
+  await getButton(page, "Next month").click();
+  for (const dayNumber of ["21", "23"]) await getText(page, dayNumber).click();
   await page.getByRole("switch", { name: "All day" }).click();
   await captureScreen(page, "reservation-form", getText(page, "Starts"));
 

@@ -26,10 +26,8 @@ export async function captureScreen(page, screenName, readyLocator) {
   await readyLocator.first().waitFor();
   for (const { name, viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
-    // react-native-web misses a change of colour scheme during the render that follows a resize.
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
+    // Forces a frame: react-native-web misses a change of colour scheme while it renders a resize.
+    await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
     await page.emulateMedia({ colorScheme });
     await mkdir(`screenshots/${name}`, { recursive: true });
     await writeFile(`screenshots/${name}/${screenName}.png`, await captureStableImage(page));
